@@ -1,0 +1,10 @@
+/** Returns `items[index]` where the caller knows that `index` is in range. */
+export function getItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index];
+  if (item === undefined) {
+    throw new RangeError(
+      `index ${index} is outside a list of length ${items.length}`,
+    );
+  }
+  return item;
+}

@@ -1,0 +1,34 @@
+import type { Coordinates } from '../geo/coordinates';
+import type { Instant, IsoDate } from '../time/calendar';
+
+export type TripStatus = 'scheduled' | 'running' | 'completed' | 'cancelled';
+
+export interface Vehicle extends Coordinates {
+  /** Degrees clockwise from north. */
+  heading: number | null;
+  recordedAt: Instant;
+}
+
+export interface StopPrediction {
+  stopId: string;
+  expectedArrival: Instant | null;
+  expectedDeparture: Instant | null;
+}
+
+export interface LiveTrip {
+  tripId: string;
+  serviceDate: IsoDate;
+  status: TripStatus;
+  vehicle: Vehicle | null;
+  expected: StopPrediction[];
+  fetchedAt: Instant;
+}
+
+export interface LiveDeparture {
+  tripId: string;
+  routeCode: string;
+  destination: string;
+  scheduled: Instant;
+  expected: Instant | null;
+  isCancelled: boolean;
+}
