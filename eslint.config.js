@@ -61,6 +61,7 @@ const restrictImports = (files, patterns) => ({
           { name: 'lodash', message: 'Import lodash/<function>.' },
           {
             name: 'moment-timezone',
+            allowTypeImports: true,
             message: 'Import src/domain/time/zonedMoment (ten-year build).',
           },
         ],
