@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** Called after a swipe, the backdrop, Close or Android Back, and when the screen loses focus. */
+  onClose(): void;
+}
+
+/** A bottom sheet that is open while it is mounted. Its content scrolls. */
+export function ModalSheet({
+  title,
+  subtitle,
+  leading,
+  onClose,
+  children,
+}: PropsWithChildren<Props>) {
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const isMotionReduced = useReducedMotion();
+  const sheetRef = useRef<ActionSheetRef>(null);
+
+  useEffect(() => sheetRef.current?.show(), []);
+  // A native modal would otherwise cover the screen that a deep link opens.
+  useEffect(
+    () => navigation.addListener('blur', onClose),
+    [navigation, onClose],
+  );
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      animated={!isMotionReduced}
+      defaultOverlayOpacity={0.45}
+      backdropProps={{ accessible: false, focusable: false }}
+      containerStyle={styles.sheet}
+      indicatorStyle={styles.indicator}
+      onClose={onClose}
+    >
+      <View style={styles.header} onAccessibilityEscape={onClose}>
+        {leading}
+        <View style={styles.titles}>
+          <ThemedText role="heading" variant="header" numberOfLines={3}>
+            {title}
+          </ThemedText>
+          {subtitle ? (
+            <ThemedText variant="metadataName" color="textMuted">
+              {subtitle}
+            </ThemedText>
+          ) : null}
+        </View>
+        <IconButton
+          icon="close"
+          label="Close"
+          color="textMuted"
+          onPress={() => sheetRef.current?.hide()}
+        />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+    </ActionSheet>
+  );
+}
+
+const createStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    sheet: {
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.sheetBackground,
+    },
+    indicator: {
+      width: 40,
+      height: 5,
+      marginTop: 10,
+      backgroundColor: colors.inactive,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.md,
+      paddingLeft: 20,
+      paddingRight: space.sm,
+      paddingBottom: space.sm,
+    },
+    titles: { flex: 1 },
+    content: { gap: 10, paddingHorizontal: 20, paddingBottom: space.gutter },
+  });
