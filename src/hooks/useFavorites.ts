@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { usePersistentValue } from '../contexts/PersistentValuesContext';
+import { hasFavorite, type Favorite } from '../domain/favorites/favorites';
+import { favoritesDefinition } from '../persistence/favoritesDefinition';
+import { useObservedValue } from './useObservedValue';
+
+export function useFavorites(): Favorite[] {
+  return useObservedValue(usePersistentValue(favoritesDefinition));
+}
+
+/** Re-renders the caller only when this stop's state changes. */
+export function useIsFavorite(stopId: string): boolean {
+  const { subscribe, getValue } = usePersistentValue(favoritesDefinition);
+  return useSyncExternalStore(subscribe, () => hasFavorite(getValue(), stopId));
+}
