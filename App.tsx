@@ -1,45 +1,35 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { NoticeHost } from './src/components/ui/NoticeHost';
+import { PersistentValuesProvider } from './src/contexts/PersistentValuesContext';
+import type { PlatformAdapters } from './src/contexts/platformAdapters';
+import { PlatformAdaptersContext } from './src/contexts/PlatformAdaptersContext';
+import { QueryProvider } from './src/contexts/QueryProvider';
+import { RootStackNavigator } from './src/navigators/RootStackNavigator';
+import { ThemeProvider } from './src/theme/ThemeContext';
 
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
-import {
-  SafeAreaProvider,
-  useSafeAreaInsets,
-} from 'react-native-safe-area-context';
-
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface Props {
+  adapters: PlatformAdapters;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+export function App({ adapters }: Props) {
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <PlatformAdaptersContext value={adapters}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider preload={false}>
+            <ThemeProvider>
+              <PersistentValuesProvider>
+                <QueryProvider>
+                  <RootStackNavigator />
+                  <NoticeHost />
+                </QueryProvider>
+              </PersistentValuesProvider>
+            </ThemeProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </PlatformAdaptersContext>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;
