@@ -1,0 +1,73 @@
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
+import type { Instant } from '../time/calendar';
+import { isObservedLater } from './liveResponse';
+import { classifyDelay } from './punctuality';
+
+export interface LastKnownDelay {
+  /** Expected minus scheduled time; negative for an early coach. */
+  delayMs: number;
+  observedAt: Instant;
+}
+
+/** What all live responses together last reported about one trip instance. */
+export interface LastKnownTrip {
+  isCancelled: boolean;
+  delay: LastKnownDelay | null;
+  /** The number of stops, from the first, at which the coach is known to have arrived. */
+  reachedStopCount: number;
+  observedAt: Instant;
+  expiresAt: Instant;
+}
+
+/** Indexed by `getTripInstanceKey`. */
+export type LastKnownTrips = Record<string, LastKnownTrip>;
+
+/** What one response reports about one trip instance. Null means not reported. */
+export interface TripObservation {
+  tripInstanceKey: string;
+  isCancelled: boolean;
+  delayMs: number | null;
+  reachedStopCount: number | null;
+  observedAt: Instant;
+  expiresAt: Instant;
+}
+
+/** Applies each observation that is not older than its trip's record, and removes expired records. */
+export function mergeObservations(
+  trips: LastKnownTrips,
+  observations: TripObservation[],
+  now: Instant,
+): LastKnownTrips {
+  const merged = { ...trips };
+  for (const observation of observations) {
+    const { tripInstanceKey, delayMs, observedAt } = observation;
+    const previous = merged[tripInstanceKey];
+    if (previous && isObservedLater(previous, observation, now)) {
+      continue;
+    }
+    merged[tripInstanceKey] = {
+      isCancelled: observation.isCancelled,
+      delay:
+        delayMs === null ? (previous?.delay ?? null) : { delayMs, observedAt },
+      reachedStopCount:
+        observation.reachedStopCount ?? previous?.reachedStopCount ?? 0,
+      observedAt,
+      expiresAt: observation.expiresAt,
+    };
+  }
+  return pickBy(merged, trip => trip.expiresAt > now && hasInformation(trip));
+}
+
+/** Returns the fields whose change requires a write: not timestamps or seconds of delay. */
+export function summarizeLastKnownTrips(trips: LastKnownTrips) {
+  return mapValues(trips, ({ isCancelled, delay, reachedStopCount }) => ({
+    isCancelled,
+    punctuality: classifyDelay(delay?.delayMs ?? null),
+    reachedStopCount,
+  }));
+}
+
+function hasInformation(trip: LastKnownTrip): boolean {
+  return trip.isCancelled || trip.delay !== null || trip.reachedStopCount > 0;
+}

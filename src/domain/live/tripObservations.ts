@@ -1,0 +1,104 @@
+import type { Instant } from '../time/calendar';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import type { Timetable } from '../timetable/model';
+import {
+  findTripInstance,
+  getScheduledArrival,
+  getTripInstanceId,
+  getTripInstanceKey,
+  type TripInstance,
+} from '../timetable/tripInstance';
+import type { TripObservation } from './lastKnown';
+import type { LiveResponse } from './liveResponse';
+import { findLiveCall } from './findLiveCall';
+import { matchPredictions } from './matchPredictions';
+import type { LiveDeparture, LiveTrip } from './model';
+import { getPlausiblePrediction } from './punctuality';
+
+/** Covers the largest accepted delay (12 hours) and the 3 hours of past arrivals. */
+const RETENTION_MS = 15 * HOUR_MS;
+
+export function listTripObservations(
+  timetable: Timetable,
+  { data: liveTrip, observedAt }: LiveResponse<LiveTrip | null>,
+): TripObservation[] {
+  const instance = liveTrip && findTripInstance(timetable, liveTrip);
+  if (!liveTrip || !instance) {
+    return [];
+  }
+  const progress = getPredictedProgress(instance, liveTrip, observedAt);
+  const reachedStopCounts = {
+    scheduled: 0,
+    running: progress?.reachedStopCount ?? null,
+    completed: instance.pattern.stopIds.length,
+    cancelled: null,
+  };
+  return [
+    {
+      ...getIdentityFields(instance),
+      isCancelled: liveTrip.status === 'cancelled',
+      delayMs: progress?.delayMs ?? null,
+      reachedStopCount: reachedStopCounts[liveTrip.status],
+      observedAt,
+    },
+  ];
+}
+
+export function listDepartureObservations(
+  timetable: Timetable,
+  stopId: string,
+  { data: departures, observedAt }: LiveResponse<LiveDeparture[]>,
+): TripObservation[] {
+  return departures.flatMap(departure => {
+    const call = findLiveCall(timetable, stopId, 'departure', departure);
+    if (!call) {
+      return [];
+    }
+    const { scheduled, isCancelled } = departure;
+    const expected = getPlausiblePrediction(scheduled, departure.expected);
+    return {
+      ...getIdentityFields(call),
+      isCancelled,
+      delayMs: expected === null ? null : expected - scheduled,
+      reachedStopCount: null,
+      observedAt,
+    };
+  });
+}
+
+function getIdentityFields(instance: TripInstance) {
+  const lastIndex = instance.pattern.stopIds.length - 1;
+  return {
+    tripInstanceKey: getTripInstanceKey(getTripInstanceId(instance)),
+    expiresAt: getScheduledArrival(instance, lastIndex) + RETENTION_MS,
+  };
+}
+
+/** Returns the delay at the next predicted stop, and how many stops precede the coach. */
+function getPredictedProgress(
+  instance: TripInstance,
+  liveTrip: LiveTrip,
+  observedAt: Instant,
+) {
+  const reachedBefore = observedAt - MINUTE_MS;
+  const predictedStops = matchPredictions(instance, liveTrip.expected).flatMap(
+    ({ arrival }, stopIndex) =>
+      arrival === null ? [] : { arrival, stopIndex },
+  );
+  const reference =
+    predictedStops.find(({ arrival }) => arrival > reachedBefore) ??
+    predictedStops.at(-1);
+  if (!reference) {
+    return null;
+  }
+  const delayMs =
+    reference.arrival - getScheduledArrival(instance, reference.stopIndex);
+  // Feeds omit passed stops, so an earlier stop without a prediction takes this delay.
+  const reachedStopCount = instance.pattern.stopIds.filter(
+    (_, stopIndex) =>
+      stopIndex <= reference.stopIndex &&
+      (predictedStops.find(stop => stop.stopIndex === stopIndex)?.arrival ??
+        getScheduledArrival(instance, stopIndex) + delayMs) <= reachedBefore,
+  ).length;
+  return { delayMs, reachedStopCount };
+}
