@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeHost } from './src/components/ui/NoticeHost';
+import { LocationProvider } from './src/contexts/LocationContext';
 import { PersistentValuesProvider } from './src/contexts/PersistentValuesContext';
 import type { PlatformAdapters } from './src/contexts/platformAdapters';
 import { PlatformAdaptersContext } from './src/contexts/PlatformAdaptersContext';
@@ -22,7 +23,9 @@ export function App({ adapters }: Props) {
             <ThemeProvider>
               <PersistentValuesProvider>
                 <QueryProvider>
-                  <RootStackNavigator />
+                  <LocationProvider>
+                    <RootStackNavigator />
+                  </LocationProvider>
                   <NoticeHost />
                 </QueryProvider>
               </PersistentValuesProvider>
