@@ -1,0 +1,37 @@
+import type { FeedServer } from '../feed-server/startFeedServer';
+import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
+import { createFakeStorage, type FakeStorage } from '../fakes/fakeStorage';
+import type { PhoneState } from '../fakes/phoneState';
+import type { Feed } from '../fixtures/feedTypes';
+import { TestMapLine, TestMapMarker, TestMapView } from './TestMap';
+import { TestWebView } from './TestWebView';
+
+export interface TestPhone extends FakePhone {
+  storage: FakeStorage;
+}
+
+export function createTestPhone(
+  server: FeedServer,
+  feed: Feed,
+  initialState?: Partial<PhoneState>,
+): TestPhone {
+  const storage = createFakeStorage();
+  const hostAdapters = {
+    configuration: {
+      operatorFeedUrl: server.operatorFeedUrl,
+      socialFeedUrl: server.socialFeedUrl,
+      operatorName: feed.operatorName ?? 'Test Coaches',
+      timeZone: feed.timeZone,
+      appVersion: '1.0.0',
+    },
+    stores: storage.stores,
+    MapView: TestMapView,
+    MapMarker: TestMapMarker,
+    MapLine: TestMapLine,
+    WebView: TestWebView,
+  };
+  return {
+    ...createFakePhone(hostAdapters, () => Date.now(), initialState),
+    storage,
+  };
+}
