@@ -7,6 +7,7 @@ import { PersistentValuesProvider } from './src/contexts/PersistentValuesContext
 import type { PlatformAdapters } from './src/contexts/platformAdapters';
 import { PlatformAdaptersContext } from './src/contexts/PlatformAdaptersContext';
 import { QueryProvider } from './src/contexts/QueryProvider';
+import { TimetableProvider } from './src/contexts/TimetableContext';
 import { RootStackNavigator } from './src/navigators/RootStackNavigator';
 import { ThemeProvider } from './src/theme/ThemeContext';
 
@@ -23,9 +24,11 @@ export function App({ adapters }: Props) {
             <ThemeProvider>
               <PersistentValuesProvider>
                 <QueryProvider>
-                  <LocationProvider>
-                    <RootStackNavigator />
-                  </LocationProvider>
+                  <TimetableProvider>
+                    <LocationProvider>
+                      <RootStackNavigator />
+                    </LocationProvider>
+                  </TimetableProvider>
                   <NoticeHost />
                 </QueryProvider>
               </PersistentValuesProvider>

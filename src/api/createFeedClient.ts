@@ -1,0 +1,98 @@
+import axios, { HttpStatusCode, type AxiosResponse } from 'axios';
+import uniqueId from 'lodash/uniqueId';
+import { FeedError } from '../domain/feed/feedError';
+import type { Instant } from '../domain/time/calendar';
+import { parseFeedJson } from './parseFeedJson';
+import { parseRetryAfter } from './parseRetryAfter';
+import {
+  sendRequest,
+  type FeedRequest,
+  type RequestLimits,
+} from './sendRequest';
+
+const LIVE_LIMITS: RequestLimits = { maxMegabytes: 2, timeoutScope: 'total' };
+// A large timetable cannot arrive within the timeout on a mobile connection.
+const STATIC_LIMITS: RequestLimits = {
+  maxMegabytes: 100,
+  timeoutScope: 'idle',
+};
+
+export interface CollectionOptions extends Pick<
+  FeedRequest,
+  'signal' | 'onProgress'
+> {
+  /** Sent as If-None-Match; null requests the body unconditionally. */
+  etag: string | null;
+}
+
+export interface CollectionResponse {
+  /** Null for status 304. */
+  body: string | null;
+  etag: string | null;
+}
+
+/** Both functions reject with a `FeedError`. */
+export interface FeedClient {
+  /** Requests a live or social resource and returns its parsed, unvalidated body. */
+  getJson(path: string, signal?: AbortSignal): Promise<unknown>;
+  /** Requests a static collection. The body stays text, since parsing it blocks the thread. */
+  getCollection(
+    path: string,
+    options: CollectionOptions,
+  ): Promise<CollectionResponse>;
+}
+
+export function createFeedClient(
+  baseUrl: string,
+  getNow: () => Instant,
+): FeedClient {
+  const http = axios.create({
+    baseURL: baseUrl,
+    headers: { Accept: 'application/json' },
+    withCredentials: false,
+    responseType: 'text',
+    transformResponse: [],
+    validateStatus: null,
+  });
+
+  function getBody(response: AxiosResponse<string>, path: string): string {
+    const { status, headers, data } = response;
+    if (status < 200 || status > 299) {
+      throw new FeedError('httpStatus', `${path} returned status ${status}`, {
+        status,
+        retryAfterMs: parseRetryAfter(headers['retry-after'], getNow()),
+      });
+    }
+    return data;
+  }
+
+  return {
+    async getJson(path, signal) {
+      const response = await sendRequest(http, {
+        path,
+        limits: LIVE_LIMITS,
+        // A unique URL keeps the phone's HTTP cache from replaying a response.
+        params: { _: uniqueId(`${getNow()}-`) },
+        signal,
+      });
+      return parseFeedJson(getBody(response, path), path);
+    },
+
+    async getCollection(path, { etag, ...options }) {
+      const response = await sendRequest(http, {
+        path,
+        limits: STATIC_LIMITS,
+        headers: etag
+          ? { 'If-None-Match': etag }
+          : { 'Cache-Control': 'no-cache' },
+        ...options,
+      });
+      return response.status === HttpStatusCode.NotModified
+        ? { body: null, etag }
+        : {
+            body: getBody(response, path),
+            etag: response.headers.etag ?? null,
+          };
+    },
+  };
+}

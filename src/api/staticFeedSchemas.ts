@@ -1,0 +1,68 @@
+import { array, mixed, object, type Schema } from 'yup';
+import type { RouteRecord, StopRecord, TripRecord } from '../domain/feed/model';
+import { parseNumber } from '../domain/feed/parseFields';
+import type { DirectionId } from '../domain/timetable/model';
+import {
+  idSchema,
+  isoDateSchema,
+  latitudeSchema,
+  longitudeSchema,
+  textSchema,
+} from './fieldSchemas';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const directionIdSchema = mixed(
+  (value): value is DirectionId => value === 0 || value === 1,
+)
+  .transform(parseNumber)
+  .required();
+
+const daysOfWeekSchema = mixed(
+  (value): value is number[] =>
+    Array.isArray(value) && value.every(day => WEEKDAYS.includes(day)),
+)
+  .transform(value => (Array.isArray(value) ? value.map(parseNumber) : value))
+  .required();
+
+/** A list whose elements the conversion checks. An absent list is empty. */
+const uncheckedListSchema = mixed((value): value is unknown[] =>
+  Array.isArray(value),
+)
+  .transform(value => value ?? [])
+  .default(() => []);
+
+export const stopSchema: Schema<StopRecord> = object({
+  id: idSchema,
+  code: textSchema,
+  name: textSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  bearing: textSchema,
+});
+
+export const routeSchema: Schema<RouteRecord> = object({
+  id: idSchema,
+  code: textSchema,
+  name: textSchema,
+  directions: array(
+    object({
+      id: directionIdSchema,
+      label: textSchema,
+      stopIds: uncheckedListSchema,
+      shape: uncheckedListSchema,
+    }),
+  )
+    .min(1)
+    .required(),
+});
+
+export const tripSchema: Schema<TripRecord> = object({
+  id: idSchema,
+  routeId: idSchema,
+  directionId: directionIdSchema,
+  daysOfWeek: daysOfWeekSchema,
+  validFrom: isoDateSchema,
+  validTo: isoDateSchema,
+  stopTimes: uncheckedListSchema,
+});

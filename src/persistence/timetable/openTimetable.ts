@@ -1,0 +1,112 @@
+import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+import { getItem } from '../../domain/getItem';
+import type {
+  DirectionId,
+  RouteSchedule,
+  ScheduledTrip,
+  Timetable,
+} from '../../domain/timetable/model';
+import type { KeyValueStore } from '../keyValueStore';
+import { readVersionedValue } from '../versionedValue';
+import { getGenerationValues, type StoredValue } from './generationValues';
+import type { Manifest } from './manifest';
+
+const EMPTY_SCHEDULE: RouteSchedule = { directions: [], patterns: [] };
+
+interface OpenOptions {
+  timeZone: string;
+  /**
+   * Called during a lookup whose stored value is unreadable. That lookup
+   * returns an empty result, so the caller must stop using `timetable`.
+   */
+  onUnreadable(timetable: Timetable): void;
+}
+
+/** Reads the stops and routes of the manifest's generation; null when they are unreadable. */
+export function openTimetable(
+  store: KeyValueStore,
+  manifest: Manifest,
+  { timeZone, onUnreadable }: OpenOptions,
+): Timetable | null {
+  const values = getGenerationValues(manifest.generation);
+  const stops = readValue(store, values.stops);
+  const routes = readValue(store, values.routes);
+  if (!stops || !routes) {
+    return null;
+  }
+
+  function readLazyValue<Value>(stored: StoredValue<Value>, fallback: Value) {
+    const value = readValue(store, stored);
+    if (!value) {
+      onUnreadable(timetable);
+    }
+    return value ?? fallback;
+  }
+
+  const getStopsById = once(() => indexById(stops));
+  const routesById = indexById(routes);
+  const getTripIds = once(() => readLazyValue(values.tripIds, []));
+
+  const getRouteSchedule = memoize((routeId: string) =>
+    routesById.has(routeId)
+      ? readLazyValue(values.schedule(routeId), EMPTY_SCHEDULE)
+      : EMPTY_SCHEDULE,
+  );
+
+  const getShape = memoize(
+    (routeId: string, directionId: DirectionId) => {
+      const directions = routesById.get(routeId)?.directions ?? [];
+      const shape = directions.some(({ id }) => id === directionId)
+        ? readLazyValue(values.shape(routeId, directionId), [])
+        : [];
+      return chunk(shape, 2).map(point => ({
+        lat: getItem(point, 0),
+        lon: getItem(point, 1),
+      }));
+    },
+    (routeId, directionId) => `${directionId}/${routeId}`,
+  );
+
+  const findTrip = memoize((tripId: string): ScheduledTrip | undefined => {
+    const route = routes[getTripIds().findIndex(ids => ids.includes(tripId))];
+    if (!route) {
+      return undefined;
+    }
+    for (const pattern of getRouteSchedule(route.id).patterns) {
+      const trip = pattern.trips.find(({ id }) => id === tripId);
+      if (trip) {
+        return { route, pattern, trip };
+      }
+    }
+    return undefined;
+  });
+
+  const timetable: Timetable = {
+    ...manifest.summary,
+    timeZone,
+    stops,
+    routes,
+    findStop: stopId => getStopsById().get(stopId),
+    findRoute: routeId => routesById.get(routeId),
+    findTrip,
+    getRouteSchedule,
+    getShape,
+  };
+  return timetable;
+}
+
+function readValue<Value>(
+  store: KeyValueStore,
+  { key, format }: StoredValue<Value>,
+): Value | null {
+  const result = readVersionedValue(store, key, format);
+  return result.status === 'readable' ? result.value : null;
+}
+
+function indexById<Item extends { id: string }>(items: Item[]) {
+  const itemsById = new Map<string, Item>();
+  items.forEach(item => itemsById.set(item.id, item));
+  return itemsById;
+}

@@ -1,0 +1,26 @@
+import { FeedError } from '../../domain/feed/feedError';
+import type { Task } from '../../domain/feed/task';
+
+const SLICE_MS = 16;
+
+/** Runs `task` to its end, and returns to the event loop after each slice so that the UI responds. */
+export async function runInSlices<Result>(
+  task: Task<Result>,
+  signal: AbortSignal,
+  onProgress: (fraction: number) => void,
+): Promise<Result> {
+  let sliceStart = Date.now();
+  let step = task.next();
+  while (!step.done) {
+    if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
+      onProgress(step.value);
+      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      if (signal.aborted) {
+        throw new FeedError('aborted', 'The task was aborted by the caller');
+      }
+      sliceStart = Date.now();
+    }
+    step = task.next();
+  }
+  return step.value;
+}

@@ -1,0 +1,83 @@
+import type { ConvertedFeed, ConvertedRoute } from '../../domain/feed/model';
+import { visitItems, type Task } from '../../domain/feed/task';
+import type { KeyValueStore } from '../keyValueStore';
+import { writeVersionedValue } from '../versionedValue';
+import {
+  getGenerationPrefix,
+  getGenerationValues,
+  type StoredValue,
+} from './generationValues';
+import {
+  MANIFEST_KEY,
+  readManifest,
+  writeManifest,
+  type Manifest,
+} from './manifest';
+
+export type FeedSource = Pick<Manifest, 'feedUrl' | 'cacheMeta'>;
+
+/**
+ * Stores `feed` as a new generation and then switches the manifest to it. The
+ * previous generation stays, because a mounted screen may still read from it.
+ */
+export function* writeGeneration(
+  store: KeyValueStore,
+  feed: ConvertedFeed,
+  source: FeedSource,
+): Task<Manifest> {
+  const previousManifest = readManifest(store);
+  const generation = (previousManifest?.generation ?? 0) + 1;
+  const values = getGenerationValues(generation);
+
+  function writeValue<Value>({ key, format }: StoredValue<Value>, data: Value) {
+    writeVersionedValue(store, key, format, data);
+  }
+
+  function writeRoute({ route, schedule, shapes }: ConvertedRoute) {
+    writeValue(values.schedule(route.id), schedule);
+    for (const { directionId, shape } of shapes) {
+      writeValue(values.shape(route.id, directionId), shape);
+    }
+  }
+
+  removeUnusedValues(store, previousManifest);
+  try {
+    yield 0;
+    writeValue(values.stops, feed.stops);
+    yield 0;
+    writeValue(
+      values.routes,
+      feed.routes.map(({ route }) => route),
+    );
+    writeValue(values.tripIds, feed.routes.map(listTripIds));
+    yield* visitItems(feed.routes, writeRoute);
+    const manifest = { generation, ...source, summary: feed.summary };
+    writeManifest(store, manifest);
+    return manifest;
+  } catch (error) {
+    // On a full disk, the partial generation would block the writes of user data.
+    removeUnusedValues(store, previousManifest);
+    throw error;
+  }
+}
+
+/** Removes every value but `manifest` and its generation; with null, every value. */
+export function removeUnusedValues(
+  store: KeyValueStore,
+  manifest: Manifest | null,
+): void {
+  const prefix = manifest && getGenerationPrefix(manifest.generation);
+  const unusedKeys = store
+    .getAllKeys()
+    .filter(
+      key => !prefix || !(key === MANIFEST_KEY || key.startsWith(prefix)),
+    );
+  if (unusedKeys.length > 0) {
+    unusedKeys.forEach(key => store.remove(key));
+    store.trim();
+  }
+}
+
+function listTripIds({ schedule }: ConvertedRoute): string[] {
+  return schedule.patterns.flatMap(({ trips }) => trips.map(trip => trip.id));
+}
