@@ -1,0 +1,151 @@
+import { getItem } from '../getItem';
+import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
+import { formatSpokenPunctuality } from '../live/formatPunctuality';
+import type { Punctuality } from '../live/punctuality';
+import { formatCount } from '../text/formatCount';
+import { joinMetadata, joinSpokenParts } from '../text/joinText';
+import type { Instant } from '../time/calendar';
+import { formatClockTime, formatRelativeDay } from '../time/formatTime';
+import type { RouteLabel } from '../timetable/routeCodes';
+import {
+  getDirectionLabel,
+  getScheduledDeparture,
+} from '../timetable/tripInstance';
+import {
+  formatCoachName,
+  formatTimeUntil,
+  formatTripStart,
+} from './formatService';
+import { getFraction } from './interpolate';
+import { hasPassengerStop, type PassengerStops } from './passengerStops';
+import type { Service } from './service';
+import { getCallPunctuality, getDisplayedTime } from './stopTimes';
+import { getSummaryTarget, type SummaryTarget } from './summaryTarget';
+import { getMetersAtPosition } from './tripPosition';
+import type { TripProgress } from './tripProgress';
+
+/** The content of the summary card. */
+export interface TripSummary {
+  route: RouteLabel;
+  directionLabel: string;
+  /** "Starts 09:00 · Running" */
+  startText: string;
+  /** `estimate` when `clockTime` is the schedule plus a delay that is not current. */
+  badge: Punctuality | { kind: 'estimate' };
+  targetLabel: string;
+  targetName: string;
+  clockTime: string;
+  relativeDay: string | null;
+  progressPercent: number;
+  /** "in 44 min · 3 stops to go" */
+  countdown: string | null;
+  note: string | null;
+  updatedAt: Instant | null;
+}
+
+export const TARGET_LABELS: Record<SummaryTarget['kind'], string> = {
+  boarding: 'You board at',
+  alighting: 'Your stop',
+  first: 'Leaves from',
+  current: 'Now at',
+  next: 'Next stop',
+  last: 'Last stop',
+};
+
+export function getTripSummary(
+  service: Service,
+  progress: TripProgress,
+  savedStops: PassengerStops,
+  now: Instant,
+): TripSummary {
+  const { instance, stops, timeZone } = service;
+  const { status, lastKnownDelay } = progress;
+  const target = getSummaryTarget(progress, savedStops);
+  const times = getItem(progress.stopTimes, target.stopIndex)[target.callKind];
+  // Only a saved trip shows estimates; any other reverts to scheduled times.
+  const isSaved = hasPassengerStop(savedStops);
+  const time = isSaved ? times.estimated : getDisplayedTime(times);
+  const hasCountdown =
+    status !== 'cancelled' &&
+    (isSaved || !progress.isEstimate || target.kind === 'first');
+  return {
+    route: { id: instance.route.id, code: instance.route.code },
+    directionLabel: getDirectionLabel(instance),
+    startText: formatTripStart(
+      getScheduledDeparture(instance, 0),
+      status,
+      now,
+      timeZone,
+    ),
+    badge:
+      time !== getDisplayedTime(times) || (isSaved && lastKnownDelay)
+        ? { kind: 'estimate' }
+        : getCallPunctuality(times, status === 'cancelled'),
+    targetLabel: TARGET_LABELS[target.kind],
+    targetName: getItem(stops, target.stopIndex).name,
+    clockTime: formatClockTime(time, timeZone),
+    relativeDay: formatRelativeDay(time, now, timeZone),
+    progressPercent: getProgressPercent(service, target),
+    countdown: hasCountdown
+      ? formatTargetCountdown(target, time, progress.isEstimate, now)
+      : null,
+    note: formatSummaryNote(progress, isSaved && progress.isEstimate, timeZone),
+    updatedAt: progress.updatedAt,
+  };
+}
+
+export function formatSummaryNote(
+  { status, lastKnownDelay }: Pick<TripProgress, 'status' | 'lastKnownDelay'>,
+  isEstimate: boolean,
+  timeZone: string,
+): string | null {
+  if (status === 'cancelled') {
+    return 'This coach is cancelled';
+  }
+  if (lastKnownDelay) {
+    return formatLastKnownDelay(lastKnownDelay, timeZone);
+  }
+  return isEstimate ? 'Estimate from the timetable' : null;
+}
+
+function getProgressPercent({ path }: Service, target: SummaryTarget): number {
+  const fraction = getFraction(
+    getMetersAtPosition(path, target.fromIndex),
+    getMetersAtPosition(path, target.toIndex),
+    getMetersAtPosition(path, target.position),
+  );
+  return Math.round(fraction * 100);
+}
+
+function formatTargetCountdown(
+  { kind, callKind, position, toIndex }: SummaryTarget,
+  time: Instant,
+  isEstimate: boolean,
+  now: Instant,
+): string {
+  const stopCount = toIndex - Math.floor(position);
+  if (callKind === 'arrival' && stopCount <= 0) {
+    return isEstimate ? 'Should have arrived' : 'Arrived';
+  }
+  const suffix = kind === 'boarding' ? 'away' : 'to go';
+  return joinMetadata(
+    formatTimeUntil(time, now),
+    stopCount > 0 && `${formatCount(stopCount, 'stop')} ${suffix}`,
+  );
+}
+
+/** Returns the whole card as one phrase. It omits the age, which changes every second. */
+export function formatSpokenSummary(summary: TripSummary): string {
+  const { route, badge } = summary;
+  return joinSpokenParts(
+    formatCoachName(route.code),
+    summary.directionLabel,
+    summary.startText,
+    `${summary.targetLabel} ${summary.targetName}`,
+    summary.relativeDay,
+    summary.clockTime,
+    badge.kind === 'estimate' ? 'estimate' : formatSpokenPunctuality(badge),
+    summary.countdown,
+    summary.note,
+  ).replaceAll(' · ', ', ');
+}
