@@ -6,6 +6,7 @@ import type {
   FeedTrip,
 } from '../fixtures/feedTypes';
 import { memoizeByIdentity } from './memoizeByIdentity';
+import { parseScheduledTime } from './scheduledTime';
 
 /** Times are minutes after the origin of the service day. */
 export interface IndexedStopTime {
@@ -73,8 +74,8 @@ function indexTrip(
   const stopTimes: IndexedStopTime[] = [];
   for (const stopTime of sortBy(trip.stopTimes, 'sequence')) {
     const stop = stopsById.get(stopTime.stopId);
-    const arrivalMinutes = parseMinutes(stopTime.scheduledArrival);
-    const departureMinutes = parseMinutes(stopTime.scheduledDeparture);
+    const arrivalMinutes = parseScheduledTime(stopTime.scheduledArrival);
+    const departureMinutes = parseScheduledTime(stopTime.scheduledDeparture);
     if (!stop || Number.isNaN(arrivalMinutes + departureMinutes)) {
       return null;
     }
@@ -94,10 +95,4 @@ function indexTrip(
     endMinutes: last.arrivalMinutes,
     destination: last.stop.name,
   };
-}
-
-/** Returns NaN unless `time` starts with `H:mm`. */
-function parseMinutes(time: string): number {
-  const match = /^(\d{1,3}):(\d\d)/.exec(time);
-  return Number(match?.[1]) * 60 + Number(match?.[2]);
 }
