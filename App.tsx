@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { NoticeHost } from './src/components/ui/NoticeHost';
+import { LiveFeedProvider } from './src/contexts/LiveFeedContext';
 import { LocationProvider } from './src/contexts/LocationContext';
 import { PersistentValuesProvider } from './src/contexts/PersistentValuesContext';
 import type { PlatformAdapters } from './src/contexts/platformAdapters';
@@ -25,9 +26,11 @@ export function App({ adapters }: Props) {
               <PersistentValuesProvider>
                 <QueryProvider>
                   <TimetableProvider>
-                    <LocationProvider>
-                      <RootStackNavigator />
-                    </LocationProvider>
+                    <LiveFeedProvider>
+                      <LocationProvider>
+                        <RootStackNavigator />
+                      </LocationProvider>
+                    </LiveFeedProvider>
                   </TimetableProvider>
                   <NoticeHost />
                 </QueryProvider>

@@ -24,30 +24,23 @@ export function matchPredictions(
   predictions: StopPrediction[],
 ): ExpectedTimes[] {
   const { stopIds } = instance.pattern;
-  const matches = new Map<number, StopPrediction | undefined>();
-  for (const [stopId, stopPredictions] of Object.entries(
-    groupBy(predictions, 'stopId'),
-  )) {
-    const stopIndexes = stopIds.flatMap((id, index) =>
-      id === stopId ? [index] : [],
-    );
-    stopIndexes.forEach((stopIndex, visitIndex) =>
-      matches.set(
-        stopIndex,
-        stopIndexes.length === stopPredictions.length
-          ? stopPredictions[visitIndex]
-          : findNearestPrediction(
-              instance,
-              stopIndex,
-              stopIndexes,
-              stopPredictions,
-            ),
-      ),
-    );
-  }
-  return stopIds.map((_, stopIndex) =>
-    getExpectedTimes(instance, stopIndex, matches.get(stopIndex)),
-  );
+  const predictionsByStopId = groupBy(predictions, 'stopId');
+  const indexesByStopId = groupBy([...stopIds.keys()], index => stopIds[index]);
+  return stopIds.map((stopId, stopIndex) => {
+    const visitIndexes = getGroup(indexesByStopId, stopId);
+    const candidates = getGroup(predictionsByStopId, stopId);
+    const prediction =
+      candidates.length === visitIndexes.length
+        ? candidates[visitIndexes.indexOf(stopIndex)]
+        : findNearestPrediction(instance, stopIndex, visitIndexes, candidates);
+    return getExpectedTimes(instance, stopIndex, prediction);
+  });
+}
+
+function getGroup<Item>(groups: Record<string, Item[]>, key: string): Item[] {
+  const group = groups[key];
+  // A feed id such as "constructor" would otherwise read an inherited property.
+  return Array.isArray(group) ? group : [];
 }
 
 /** Returns the closest of the predictions that are nearer to `stopIndex` than to another visit. */

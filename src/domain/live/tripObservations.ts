@@ -1,3 +1,4 @@
+import findLastIndex from 'lodash/findLastIndex';
 import type { Instant } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
 import type { Timetable } from '../timetable/model';
@@ -46,8 +47,8 @@ export function listTripObservations(
 
 export function listDepartureObservations(
   timetable: Timetable,
-  stopId: string,
   { data: departures, observedAt }: LiveResponse<LiveDeparture[]>,
+  stopId: string,
 ): TripObservation[] {
   return departures.flatMap(departure => {
     const call = findLiveCall(timetable, stopId, 'departure', departure);
@@ -81,24 +82,29 @@ function getPredictedProgress(
   observedAt: Instant,
 ) {
   const reachedBefore = observedAt - MINUTE_MS;
-  const predictedStops = matchPredictions(instance, liveTrip.expected).flatMap(
-    ({ arrival }, stopIndex) =>
-      arrival === null ? [] : { arrival, stopIndex },
+  const arrivals = matchPredictions(instance, liveTrip.expected).map(
+    ({ arrival }) => arrival,
   );
-  const reference =
-    predictedStops.find(({ arrival }) => arrival > reachedBefore) ??
-    predictedStops.at(-1);
-  if (!reference) {
+  const nextIndex = arrivals.findIndex(
+    arrival => arrival !== null && arrival > reachedBefore,
+  );
+  const referenceIndex =
+    nextIndex === -1
+      ? findLastIndex(arrivals, arrival => arrival !== null)
+      : nextIndex;
+  const referenceArrival = arrivals[referenceIndex] ?? null;
+  if (referenceArrival === null) {
     return null;
   }
   const delayMs =
-    reference.arrival - getScheduledArrival(instance, reference.stopIndex);
+    referenceArrival - getScheduledArrival(instance, referenceIndex);
   // Feeds omit passed stops, so an earlier stop without a prediction takes this delay.
-  const reachedStopCount = instance.pattern.stopIds.filter(
-    (_, stopIndex) =>
-      stopIndex <= reference.stopIndex &&
-      (predictedStops.find(stop => stop.stopIndex === stopIndex)?.arrival ??
-        getScheduledArrival(instance, stopIndex) + delayMs) <= reachedBefore,
-  ).length;
-  return { delayMs, reachedStopCount };
+  const lastReachedIndex = findLastIndex(
+    arrivals,
+    (arrival, stopIndex) =>
+      (arrival ?? getScheduledArrival(instance, stopIndex) + delayMs) <=
+      reachedBefore,
+    referenceIndex,
+  );
+  return { delayMs, reachedStopCount: lastReachedIndex + 1 };
 }

@@ -1,0 +1,123 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
+import type { BoardEntry } from '../../domain/departures/boardEntry';
+import { formatSpokenEntry } from '../../domain/departures/formatBoardEntry';
+import { formatLastKnownDelay } from '../../domain/live/formatLastKnownDelay';
+import type { CallKind } from '../../domain/timetable/stopCalls';
+import { useIsLargeText } from '../../hooks/useFontScale';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { DepartureStatusBadge } from '../ui/DepartureStatusBadge';
+import { PressableSurface } from '../ui/PressableSurface';
+import { RouteCodeChip } from '../ui/RouteCodeChip';
+import { ThemedText } from '../ui/ThemedText';
+import { BoardEntryTime } from './BoardEntryTime';
+
+interface Props {
+  entry: BoardEntry;
+  kind: CallKind;
+  /** Consecutive rows form one card; the first and the last round its corners. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress(entry: BoardEntry, kind: CallKind): void;
+}
+
+/** Compares props by value, because an entry is rebuilt when its index changes. */
+export const BoardEntryRow = memo(BoardEntryRowContent, isEqual);
+
+function BoardEntryRowContent({
+  entry,
+  kind,
+  isFirst,
+  isLast,
+  onPress,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { timeZone } = usePlatformAdapters().configuration;
+  const isLargeText = useIsLargeText();
+  const route = { id: entry.routeId ?? entry.routeCode, code: entry.routeCode };
+  const time = <BoardEntryTime entry={entry} showsScheduledTime />;
+  const description = <EntryDescription entry={entry} kind={kind} />;
+  return (
+    <PressableSurface
+      aria-label={formatSpokenEntry(entry, kind, timeZone)}
+      onPress={() => onPress(entry, kind)}
+      style={[styles.card, isFirst && styles.first, isLast && styles.last]}
+    >
+      <View style={[styles.content, !isFirst && styles.divided]}>
+        <View style={styles.columns}>
+          <RouteCodeChip route={route} size="medium" />
+          <View style={styles.middle}>{!isLargeText && description}</View>
+          {time}
+        </View>
+        {isLargeText && description}
+        {entry.lastKnownDelay && (
+          <ThemedText variant="metadata" color="textSecondary">
+            {formatLastKnownDelay(entry.lastKnownDelay, timeZone)}
+          </ThemedText>
+        )}
+      </View>
+    </PressableSurface>
+  );
+}
+
+function EntryDescription({ entry, kind }: Pick<Props, 'entry' | 'kind'>) {
+  const styles = useThemedStyles(createStyles);
+  const { terminusName, directionLabel } = entry;
+  return (
+    <View style={styles.description}>
+      <ThemedText variant="rowTitle">
+        {kind === 'arrival' ? `From ${terminusName}` : terminusName}
+      </ThemedText>
+      {directionLabel !== '' && (
+        <ThemedText variant="metadataName" color="textMuted">
+          {directionLabel}
+        </ThemedText>
+      )}
+      <View style={styles.badges}>
+        <DepartureStatusBadge punctuality={entry.punctuality} />
+        {entry.isLastCoach && (
+          <ThemedText variant="badgeStrong" color="textSecondary">
+            Last coach
+          </ThemedText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radius, space }: Theme) =>
+  StyleSheet.create({
+    card: {
+      paddingHorizontal: 14,
+      borderLeftWidth: 1,
+      borderRightWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    first: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: radius.card,
+      borderTopRightRadius: radius.card,
+    },
+    last: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+    },
+    content: { gap: space.sm, paddingVertical: space.md },
+    divided: { borderTopWidth: 1, borderColor: colors.border },
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+    middle: { flex: 1 },
+    description: { gap: space.xxs },
+    badges: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: space.sm,
+      rowGap: space.xs,
+      marginTop: space.xs,
+    },
+  });

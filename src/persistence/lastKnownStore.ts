@@ -1,0 +1,78 @@
+import isEqual from 'lodash/isEqual';
+import mapValues from 'lodash/mapValues';
+import { boolean, number, object } from 'yup';
+import {
+  mergeObservations,
+  summarizeLastKnownTrips,
+  type LastKnownTrips,
+  type TripObservation,
+} from '../domain/live/lastKnown';
+import type { Instant } from '../domain/time/calendar';
+import type {
+  PersistentValue,
+  PersistentValueDefinition,
+} from './persistentValue';
+
+const lastKnownTripSchema = object({
+  isCancelled: boolean().required(),
+  delay: object({
+    delayMs: number().required(),
+    observedAt: number().required(),
+  })
+    .nullable()
+    .defined(),
+  reachedStopCount: number().required(),
+  observedAt: number().required(),
+  expiresAt: number().required(),
+}).strict();
+
+export const lastKnownTripsDefinition: PersistentValueDefinition<LastKnownTrips> =
+  {
+    storeName: 'cache',
+    key: 'lastKnownTrips',
+    version: 1,
+    initialValue: {},
+    parse: data =>
+      mapValues(object().strict().required().validateSync(data), trip =>
+        lastKnownTripSchema.required().validateSync(trip),
+      ),
+  };
+
+/** All functions work unbound. */
+export interface LastKnownStore {
+  getValue(): LastKnownTrips;
+  subscribe(listener: () => void): () => void;
+  recordObservations(observations: TripObservation[], now: Instant): void;
+}
+
+/**
+ * Keeps the time of the latest observation in memory, and writes `storedTrips`
+ * only when a cancellation, a minute of delay or a reached stop changes.
+ */
+export function createLastKnownStore(
+  storedTrips: PersistentValue<LastKnownTrips>,
+): LastKnownStore {
+  const listeners = new Set<() => void>();
+  let trips = storedTrips.getValue();
+  let storedSummary = summarizeLastKnownTrips(trips);
+  return {
+    getValue: () => trips,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    recordObservations(observations, now) {
+      const merged = mergeObservations(trips, observations, now);
+      if (isEqual(merged, trips)) {
+        return;
+      }
+      trips = merged;
+      const summary = summarizeLastKnownTrips(trips);
+      if (!isEqual(summary, storedSummary)) {
+        storedSummary = summary;
+        storedTrips.setValue(trips);
+      }
+      listeners.forEach(listener => listener());
+    },
+  };
+}
