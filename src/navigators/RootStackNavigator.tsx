@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
 import { NotFoundScreen } from '../screens/NotFound/NotFoundScreen';
 import type { RootStackParamList } from '../screens/screenParams';
+import { StopDetailScreen } from '../screens/StopDetail/StopDetailScreen';
 import { useTheme } from '../theme/ThemeContext';
 import { createLinking } from './createLinking';
 import { createNavigationTheme } from './createNavigationTheme';
@@ -20,6 +21,7 @@ export function RootStackNavigator() {
     <NavigationContainer linking={linking} theme={navigationTheme}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="MainTabs" component={MainTabNavigator} />
+        <Stack.Screen name="StopDetail" component={StopDetailScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
+import type { Stop } from '../../domain/timetable/model';
+import { useIsLargeText } from '../../hooks/useFontScale';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { PressableSurface } from '../ui/PressableSurface';
+import { showNotice } from '../ui/showNotice';
+import { ThemedIcon } from '../ui/ThemedIcon';
+import { ThemedText } from '../ui/ThemedText';
+
+interface Props {
+  stop: Stop;
+}
+
+export function OpenInMapsButton({ stop }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { externalApps } = usePlatformAdapters();
+  // A large label would cover the stop's marker.
+  const isLabelVisible = !useIsLargeText();
+
+  function openMapsApp() {
+    externalApps
+      .openMapsApp({ lat: stop.lat, lon: stop.lon }, stop.name)
+      .catch(() => showNotice({ title: "Couldn't open a maps app" }));
+  }
+
+  return (
+    <PressableSurface
+      aria-label="Open in Maps"
+      onPress={openMapsApp}
+      style={styles.target}
+    >
+      <View style={styles.pill}>
+        <ThemedIcon name="open-in-new" size={isLabelVisible ? 16 : 24} />
+        {isLabelVisible && (
+          <ThemedText variant="label">Open in Maps</ThemedText>
+        )}
+      </View>
+    </PressableSurface>
+  );
+}
+
+const createStyles = ({
+  colors,
+  radius,
+  raisedShadow,
+  space,
+  touchTarget,
+}: Theme) =>
+  StyleSheet.create({
+    target: {
+      minHeight: touchTarget,
+      minWidth: touchTarget,
+      justifyContent: 'center',
+      borderRadius: radius.pill,
+    },
+    pill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 6,
+      paddingHorizontal: space.md,
+      paddingVertical: 6,
+      borderRadius: radius.pill,
+      backgroundColor: colors.surface,
+      boxShadow: raisedShadow,
+    },
+  });
