@@ -27,6 +27,8 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
         role="heading"
         variant="header"
         numberOfLines={1}
+        // The end of a host name is the part that identifies its owner.
+        ellipsizeMode="head"
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >
