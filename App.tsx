@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FavoriteNameUpdater } from './src/components/Favorites/FavoriteNameUpdater';
 import { NoticeHost } from './src/components/ui/NoticeHost';
 import { LiveFeedProvider } from './src/contexts/LiveFeedContext';
 import { LocationProvider } from './src/contexts/LocationContext';
@@ -29,6 +30,7 @@ export function App({ adapters }: Props) {
                     <LiveFeedProvider>
                       <LocationProvider>
                         <RootStackNavigator />
+                        <FavoriteNameUpdater />
                       </LocationProvider>
                     </LiveFeedProvider>
                   </TimetableProvider>

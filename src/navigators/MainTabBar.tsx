@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableSurface } from '../components/ui/PressableSurface';
 import { ThemedIcon, type IconName } from '../components/ui/ThemedIcon';
 import { ThemedText } from '../components/ui/ThemedText';
+import { useUnreadPostCount } from '../hooks/useUnreadPosts';
 import type { MainTabParamList } from '../screens/screenParams';
 import type { Theme } from '../theme/theme';
 import { useThemedStyles } from '../theme/ThemeContext';
@@ -25,11 +26,13 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useThemedStyles(createStyles);
+  const hasUnreadPosts = useUnreadPostCount() > 0;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const icons = TAB_ICONS[name as TabName];
+        const hasDot = name === 'More' && hasUnreadPosts;
         const color = isSelected ? 'primary' : 'textMuted';
         return (
           <PressableSurface
@@ -37,6 +40,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={name}
             aria-selected={isSelected}
+            accessibilityHint={hasDot ? 'Has unread news' : undefined}
             style={styles.tab}
             onPress={() => {
               // useScrollToTop listens to this event.
@@ -60,6 +64,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {name}
             </ThemedText>
+            {hasDot && <View style={styles.dot} />}
           </PressableSurface>
         );
       })}
@@ -74,6 +79,18 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       borderTopWidth: 1,
       borderTopColor: colors.border,
       backgroundColor: colors.background,
+    },
+    dot: {
+      position: 'absolute',
+      top: 5,
+      left: '50%',
+      marginLeft: 5,
+      width: 12,
+      height: 12,
+      borderWidth: 2,
+      borderColor: colors.background,
+      borderRadius: radius.pill,
+      backgroundColor: colors.accent,
     },
     tab: {
       flex: 1,

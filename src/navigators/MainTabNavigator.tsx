@@ -3,6 +3,8 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
+import { FavoritesScreen } from '../screens/Favorites/FavoritesScreen';
+import { MoreScreen } from '../screens/More/MoreScreen';
 import type { MainTabParamList } from '../screens/screenParams';
 import { MainTabBar } from './MainTabBar';
 
@@ -14,6 +16,8 @@ export function MainTabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Stops" component={View} />
+      <Tab.Screen name="Favorites" component={FavoritesScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

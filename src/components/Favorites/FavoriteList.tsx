@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList, {
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
+import type { FavoriteItem } from '../../domain/favorites/favoriteItems';
+import { getItem } from '../../domain/getItem';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { TimeZoneNote } from '../ui/TimeZoneNote';
+import { FavoriteEditRow } from './FavoriteEditRow';
+import { FavoriteRow } from './FavoriteRow';
+import { useFavoriteActions } from './useFavoriteActions';
+
+interface Props {
+  items: FavoriteItem[];
+  isEditing: boolean;
+  header: ReactElement;
+  emptyState: ReactElement;
+  onStopPress(stopId: string): void;
+}
+
+/** The vertical distance after which a pan is a drag, so that swipes reach the row. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+export function FavoriteList({
+  items,
+  isEditing,
+  header,
+  emptyState,
+  onStopPress,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { triggerHaptic } = usePlatformAdapters();
+  const { moveStop } = useFavoriteActions();
+
+  function renderItem({
+    item,
+    drag,
+    isActive,
+  }: RenderItemParams<FavoriteItem>) {
+    const index = items.indexOf(item);
+    return (
+      <View style={styles.row}>
+        {isEditing ? (
+          <FavoriteEditRow
+            item={item}
+            index={index}
+            isLast={index === items.length - 1}
+          />
+        ) : (
+          <FavoriteRow
+            item={item}
+            index={index}
+            isDragged={isActive}
+            onDragStart={drag}
+            onStopPress={onStopPress}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={items}
+      keyExtractor={item => item.stopId}
+      renderItem={renderItem}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={() => triggerHaptic('impact')}
+      onDragEnd={({ from, to }) => moveStop(getItem(items, from).stopId, to)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={<TimeZoneNote />}
+      windowSize={3}
+      containerStyle={styles.container}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const createStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    content: {
+      paddingTop: space.xs,
+      paddingHorizontal: space.gutter,
+      paddingBottom: space.gutter,
+    },
+    row: { paddingBottom: 10 },
+  });
