@@ -12,11 +12,9 @@ interface Props {
 
 const LINE_WIDTH = 5;
 
-export const RouteLine = memo(function RouteLine({
-  points,
-  routeId,
-  isPassed = false,
-}: Props) {
+export const RouteLine = memo(RouteLineContent);
+
+function RouteLineContent({ points, routeId, isPassed = false }: Props) {
   const { MapLine } = usePlatformAdapters();
   const { colors, colorScheme } = useTheme();
   if (points.length < 2) {
@@ -32,4 +30,4 @@ export const RouteLine = memo(function RouteLine({
       zIndex={isPassed ? 0 : 1}
     />
   );
-});
+}

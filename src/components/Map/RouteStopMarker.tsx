@@ -14,7 +14,9 @@ interface Props {
 }
 
 /** A stop on a `RouteLine`, in the route's color or grey once passed. */
-export const RouteStopMarker = memo(function RouteStopMarker({
+export const RouteStopMarker = memo(RouteStopMarkerContent);
+
+function RouteStopMarkerContent({
   stop,
   routeId,
   isTerminus = false,
@@ -33,4 +35,4 @@ export const RouteStopMarker = memo(function RouteStopMarker({
       onPress={onPress && (() => onPress(stop))}
     />
   );
-});
+}

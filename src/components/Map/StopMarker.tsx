@@ -10,11 +10,9 @@ interface Props {
   onPress?(stop: Stop): void;
 }
 
-export const StopMarker = memo(function StopMarker({
-  stop,
-  variant,
-  onPress,
-}: Props) {
+export const StopMarker = memo(StopMarkerContent);
+
+function StopMarkerContent({ stop, variant, onPress }: Props) {
   const { MapMarker } = usePlatformAdapters();
   return (
     <MapMarker
@@ -27,4 +25,4 @@ export const StopMarker = memo(function StopMarker({
       onPress={onPress && (() => onPress(stop))}
     />
   );
-});
+}

@@ -1,4 +1,5 @@
 import { getDistanceMeters, type Coordinates } from '../geo/coordinates';
+import { formatDistance } from '../stops/formatDistance';
 
 /** What the screens know about the user's position. */
 export type UserLocation =
@@ -32,4 +33,16 @@ export function applyPosition(
 
 export function getUserCoordinates(location: UserLocation): Coordinates | null {
   return location.status === 'found' ? location.coordinates : null;
+}
+
+/** Returns "950 m", or "~2.0 km" from an approximate position; null without a position. */
+export function formatDistanceFromUser(
+  location: UserLocation,
+  target: Coordinates,
+): string | null {
+  if (location.status !== 'found') {
+    return null;
+  }
+  const meters = getDistanceMeters(location.coordinates, target);
+  return `${location.isApproximate ? '~' : ''}${formatDistance(meters)}`;
 }

@@ -10,15 +10,8 @@ const DEFAULT_MIN_RADIUS_METERS = 250;
 /** The Web Mercator projection ends here. */
 const MAX_LATITUDE = 85;
 
-export function getCenter({ south, west, north, east }: Bounds): Coordinates {
+function getCenter({ south, west, north, east }: Bounds): Coordinates {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
-}
-
-export function listCorners(bounds: Bounds): [Coordinates, Coordinates] {
-  return [
-    { lat: bounds.south, lon: bounds.west },
-    { lat: bounds.north, lon: bounds.east },
-  ];
 }
 
 /**

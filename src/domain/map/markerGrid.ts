@@ -1,10 +1,5 @@
 import { RADIANS_PER_DEGREE, type Bounds } from '../geo/coordinates';
 
-export interface MapSize {
-  width: number;
-  height: number;
-}
-
 /**
  * Square cells of the Mercator plane that cover a viewport. They are aligned
  * to the globe, not to the viewport, so a pan leaves each stop in its cell.
@@ -39,12 +34,12 @@ function unprojectLatitude(y: number): number {
 /** Returns the finest grid over `viewport` that has at most `maxCellCount` cells. */
 export function createMarkerGrid(
   viewport: Bounds,
-  mapSize: MapSize,
+  mapWidth: number,
   maxCellCount: number,
 ): MarkerGrid {
   const { south, west, north } = viewport;
   const east = viewport.east < west ? viewport.east + 360 : viewport.east;
-  const degreesPerPoint = Math.max(east - west, MIN_LON_SPAN) / mapSize.width;
+  const degreesPerPoint = Math.max(east - west, MIN_LON_SPAN) / mapWidth;
   const minCellSize = MIN_CELL_SIZE_POINTS * degreesPerPoint;
   let exponent = Math.ceil(Math.log(minCellSize) / Math.log(CELL_SIZE_FACTOR));
   let grid: MarkerGrid;

@@ -4,7 +4,6 @@ import type { Stop } from '../timetable/model';
 import {
   createMarkerGrid,
   projectLatitude,
-  type MapSize,
   type MarkerGrid,
 } from './markerGrid';
 
@@ -16,7 +15,7 @@ export interface StopGroup extends Coordinates {
 /** With the selected stop's own marker, the map has at most 200. */
 const MAX_GROUP_COUNT = 199;
 /** Groups that are closer than this would overlap on screen. */
-const MIN_SPACING_POINTS = 40;
+const MIN_SPACING_POINTS = 46;
 
 /**
  * Groups the stops in and just around `viewport` into markers. It is one pass
@@ -25,9 +24,9 @@ const MIN_SPACING_POINTS = 40;
 export function listStopMarkers(
   stops: readonly Stop[],
   viewport: Bounds,
-  mapSize: MapSize,
+  mapWidth: number,
 ): StopGroup[] {
-  const grid = createMarkerGrid(viewport, mapSize, MAX_GROUP_COUNT);
+  const grid = createMarkerGrid(viewport, mapWidth, MAX_GROUP_COUNT);
   const groups = groupStopsByCell(stops, grid).map(createGroup);
   return mergeCloseGroups(groups, MIN_SPACING_POINTS * grid.degreesPerPoint);
 }

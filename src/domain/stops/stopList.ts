@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/coordinates';
+import { getItem } from '../getItem';
 import { filterByQuery } from '../search/searchKey';
 import type { Stop } from '../timetable/model';
 import { findNearestStops } from './nearestStops';
@@ -27,23 +28,26 @@ export function listStopItems(
     : insertLetterHeaders(matches);
 }
 
+/** Copies whole runs of one initial, which is faster than a push per stop. */
 function insertLetterHeaders(stops: Stop[]): StopListItem[] {
-  const items: StopListItem[] = [];
-  let previousInitial: string | undefined;
+  const runs: StopListItem[][] = [];
   let previousHeader: string | undefined;
-  for (const stop of stops) {
-    const initial = stop.searchKey[0] ?? '';
-    if (initial !== previousInitial) {
-      const header = getHeader(initial);
-      if (header !== previousHeader) {
-        items.push(header);
-      }
-      previousInitial = initial;
-      previousHeader = header;
+  let start = 0;
+  while (start < stops.length) {
+    const initial = getItem(stops, start).searchKey[0];
+    let end = start + 1;
+    while (end < stops.length && stops[end]?.searchKey[0] === initial) {
+      end += 1;
     }
-    items.push(stop);
+    const header = getHeader(initial ?? '');
+    if (header !== previousHeader) {
+      runs.push([header]);
+    }
+    runs.push(stops.slice(start, end));
+    previousHeader = header;
+    start = end;
   }
-  return items;
+  return ([] as StopListItem[]).concat(...runs);
 }
 
 function getHeader(initial: string): string {
