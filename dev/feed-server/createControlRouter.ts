@@ -60,7 +60,8 @@ export function createControlRouter(state: ServerState): Router {
 }
 
 function getJsonBody(request: express.Request): object {
-  if (request.body === undefined) {
+  // express.json parses an empty body as {}, which would pass as a change of nothing.
+  if (request.body === undefined || request.get('Content-Length') === '0') {
     throw new ValidationError(
       'The request needs a body with Content-Type application/json',
     );

@@ -8,7 +8,8 @@ import type { LoggedRequest } from './requestLog';
 import type { ServerState } from './ServerState';
 
 /** Only pages on this machine may read the feeds and set the switches. */
-const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+export const LOOPBACK_ORIGIN =
+  /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
 export function createServerApp(

@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { Request } from 'express';
 import type { Resource } from './switches';
 
-export const MAX_LOGGED_REQUEST_COUNT = 5000;
+const MAX_LOGGED_REQUEST_COUNT = 5000;
 
 export interface LoggedRequest {
   /** Null for a path that neither feed has. */
