@@ -21,7 +21,7 @@ const createAppProject = platform => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|standard-navigation|supercluster|kdbush))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|standard-navigation))',
   ],
 });
 
@@ -29,7 +29,6 @@ const toolingProject = {
   displayName: 'tooling',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/dev/**/*.test.ts'],
-  transformIgnorePatterns: ['node_modules/(?!(supercluster|kdbush))'],
 };
 
 module.exports = {

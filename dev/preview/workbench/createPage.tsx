@@ -1,0 +1,3 @@
+export async function createPage() {
+  return <div />;
+}

@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from '../../../e2e/support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  testDir: '.',
+  outputDir: '../../../test-results/screenshots',
+});

@@ -1,0 +1,7 @@
+import { defineConfig } from '@playwright/test';
+import { baseConfig } from './e2e/support/baseConfig';
+
+export default defineConfig(baseConfig, {
+  testDir: 'e2e',
+  use: { screenshot: 'only-on-failure' },
+});
