@@ -8,7 +8,7 @@ import { useLiveQueries, type LiveResource } from './useLiveQueries';
 
 export const STOP_POLL_INTERVAL_MS = 30 * SECOND_MS;
 
-const liveDeparturesResource: LiveResource<string, LiveDeparture[]> = {
+export const liveDeparturesResource: LiveResource<string, LiveDeparture[]> = {
   name: 'liveDepartures',
   pollIntervalMs: STOP_POLL_INTERVAL_MS,
   isFinal: () => false,

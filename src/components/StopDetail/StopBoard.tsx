@@ -103,7 +103,7 @@ export function StopBoard({ stop }: Props) {
             <StopSummary stop={stop} />
             {isServed && (
               <>
-                <SegmentedControl
+                <SegmentedControl<CallKind>
                   segments={SEGMENTS}
                   selectedValue={kind}
                   onSelect={setSelectedKind}

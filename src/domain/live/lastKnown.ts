@@ -43,7 +43,10 @@ export function mergeObservations(
   for (const observation of observations) {
     const { tripInstanceKey, delayMs, observedAt } = observation;
     const previous = merged[tripInstanceKey];
-    if (previous && isObservedLater(previous, observation, now)) {
+    const isIgnored = previous
+      ? isObservedLater(previous, observation, now)
+      : !hasInformation(observation);
+    if (isIgnored) {
       continue;
     }
     merged[tripInstanceKey] = {
@@ -56,7 +59,7 @@ export function mergeObservations(
       expiresAt: observation.expiresAt,
     };
   }
-  return pickBy(merged, trip => trip.expiresAt > now && hasInformation(trip));
+  return pickBy(merged, trip => trip.expiresAt > now);
 }
 
 /** Returns the fields whose change requires a write: not timestamps or seconds of delay. */
@@ -68,6 +71,7 @@ export function summarizeLastKnownTrips(trips: LastKnownTrips) {
   }));
 }
 
-function hasInformation(trip: LastKnownTrip): boolean {
-  return trip.isCancelled || trip.delay !== null || trip.reachedStopCount > 0;
+function hasInformation(observation: TripObservation): boolean {
+  const { isCancelled, delayMs, reachedStopCount } = observation;
+  return isCancelled || delayMs !== null || (reachedStopCount ?? 0) > 0;
 }
