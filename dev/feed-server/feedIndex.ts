@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import type {
   Feed,
@@ -31,17 +32,20 @@ export interface FeedIndex {
   maxScheduledMinutes: number;
 }
 
-/** Built once per `Feed` object and shared by all servers that serve it. */
+/**
+ * Built once per `Feed` object and shared by all servers that serve it.
+ * A feed directory is not validated, so its records can be null.
+ */
 export const getFeedIndex = memoizeByIdentity((feed: Feed): FeedIndex => {
   const stopsById = indexById(feed.stops);
   const routesById = indexById(feed.routes);
   const index: FeedIndex = {
     timeZone: feed.timeZone,
     tripsById: new Map(),
-    tripsByStopId: new Map(feed.stops.map(stop => [stop.id, new Set()])),
+    tripsByStopId: new Map([...stopsById.keys()].map(id => [id, new Set()])),
     maxScheduledMinutes: 0,
   };
-  for (const feedTrip of feed.trips) {
+  for (const feedTrip of compact(feed.trips)) {
     const trip = indexTrip(feedTrip, stopsById, routesById);
     if (trip && !index.tripsById.has(trip.id)) {
       addTrip(index, trip);
@@ -51,7 +55,7 @@ export const getFeedIndex = memoizeByIdentity((feed: Feed): FeedIndex => {
 });
 
 function indexById<Item extends { id: string }>(items: Item[]) {
-  return new Map(items.map(item => [item.id, item]));
+  return new Map(compact(items).map(item => [item.id, item]));
 }
 
 function addTrip(index: FeedIndex, trip: IndexedTrip): void {
@@ -72,7 +76,7 @@ function indexTrip(
   routesById: Map<string, FeedRoute>,
 ): IndexedTrip | null {
   const stopTimes: IndexedStopTime[] = [];
-  for (const stopTime of sortBy(trip.stopTimes, 'sequence')) {
+  for (const stopTime of sortBy(compact(trip.stopTimes), 'sequence')) {
     const stop = stopsById.get(stopTime.stopId);
     const arrivalMinutes = parseScheduledTime(stopTime.scheduledArrival);
     const departureMinutes = parseScheduledTime(stopTime.scheduledDeparture);

@@ -75,6 +75,12 @@ describe('static collections', () => {
     });
     expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
   });
+
+  it('keeps the live data of valid trips beside a null record', async () => {
+    const feed = { ...buildFeed({ trips: [T1] }), trips: [null as never, T1] };
+    const server = await startTestServer({ feed });
+    expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
+  });
 });
 
 describe('CORS', () => {
