@@ -75,7 +75,8 @@ export function parseRecord<Value>(
       disableStackTrace: true,
     });
   } catch (error) {
-    if (ValidationError.isError(error)) {
+    // yup prints a rejected value, which overflows the stack for deeply nested JSON.
+    if (ValidationError.isError(error) || error instanceof RangeError) {
       return undefined;
     }
     throw error;

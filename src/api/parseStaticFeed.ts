@@ -3,9 +3,14 @@ import { convertFeed } from '../domain/feed/convertFeed';
 import type { CollectionName, ConvertedFeed } from '../domain/feed/model';
 import { runSubtask, visitItems, type Task } from '../domain/feed/task';
 import { feedPaths } from './feedPaths';
-import { parseRecord, requireArray } from './fieldSchemas';
+import { requireArray } from './fieldSchemas';
 import { parseFeedJson } from './parseFeedJson';
-import { routeSchema, stopSchema, tripSchema } from './staticFeedSchemas';
+import {
+  castRecord,
+  routeSchema,
+  stopSchema,
+  tripSchema,
+} from './staticFeedSchemas';
 
 export type FeedBodies = Record<CollectionName, string>;
 
@@ -23,7 +28,7 @@ export function* parseStaticFeed(
     const values = requireArray(parseFeedJson(bodies[name], path), path);
     const recordsById = new Map<string, Value>();
     yield* visitItems(values, value => {
-      const record = parseRecord(schema, value);
+      const record = castRecord(schema, value);
       if (record && !recordsById.has(record.id)) {
         recordsById.set(record.id, record);
       }
@@ -46,9 +51,7 @@ export function* parseStaticFeed(
     0.5,
     parseCollection('trips', tripSchema),
   );
-  for (const stop of stops.records) {
-    stop.name ||= stop.code || stop.id;
-  }
+
   const conversion = convertFeed(
     { stops: stops.records, routes: routes.records, trips: trips.records },
     {

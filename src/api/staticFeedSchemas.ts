@@ -41,20 +41,18 @@ export const stopSchema: Schema<StopRecord> = object({
   bearing: textSchema,
 });
 
+const directionSchema = object({
+  id: directionIdSchema,
+  label: textSchema,
+  stopIds: uncheckedListSchema,
+  shape: uncheckedListSchema,
+});
+
 export const routeSchema: Schema<RouteRecord> = object({
   id: idSchema,
   code: textSchema,
   name: textSchema,
-  directions: array(
-    object({
-      id: directionIdSchema,
-      label: textSchema,
-      stopIds: uncheckedListSchema,
-      shape: uncheckedListSchema,
-    }),
-  )
-    .min(1)
-    .required(),
+  directions: array(directionSchema).required(),
 });
 
 export const tripSchema: Schema<TripRecord> = object({
@@ -66,3 +64,19 @@ export const tripSchema: Schema<TripRecord> = object({
   validTo: isoDateSchema,
   stopTimes: uncheckedListSchema,
 });
+
+/**
+ * Returns `record` as `schema` casts it, or undefined when it is invalid. `cast`
+ * runs type checks only and takes a third of the time of `validateSync`, so every
+ * rule of the schemas above is a type check; a `test` or `min` would be ignored.
+ */
+export function castRecord<Value>(
+  schema: Schema<Value>,
+  record: unknown,
+): Value | undefined {
+  try {
+    return schema.cast(record, { stripUnknown: true });
+  } catch {
+    return undefined;
+  }
+}

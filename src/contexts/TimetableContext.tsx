@@ -2,14 +2,13 @@ import {
   createContext,
   useEffect,
   useState,
+  useSyncExternalStore,
   type PropsWithChildren,
 } from 'react';
 import { useIsForeground, useIsOnline } from '../hooks/useDeviceState';
 import { useFeedClient } from '../hooks/useFeedClient';
-import {
-  createTimetableStore,
-  type TimetableStore,
-} from '../persistence/timetable/timetableStore';
+import type { TimetableStore } from '../persistence/timetable/timetableState';
+import { createTimetableStore } from '../persistence/timetable/timetableStore';
 import { usePlatformAdapters } from './PlatformAdaptersContext';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -31,6 +30,16 @@ export function TimetableProvider({ children }: PropsWithChildren) {
       isOnline: isOnline.getValue,
     }),
   );
+
+  const timetable = useSyncExternalStore(
+    timetableStore.subscribe,
+    () => timetableStore.getState().timetable,
+  );
+
+  // This runs after every consumer has rendered with the new timetable.
+  useEffect(() => {
+    timetableStore.removeOldGenerations();
+  }, [timetableStore, timetable]);
 
   useEffect(() => {
     if (isForeground && isConnected) {

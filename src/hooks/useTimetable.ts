@@ -2,7 +2,7 @@ import { createContext, useSyncExternalStore } from 'react';
 import { useTimetableStore } from '../contexts/TimetableContext';
 import { useRequiredContext } from '../contexts/useRequiredContext';
 import type { Timetable } from '../domain/timetable/model';
-import type { TimetableState } from '../persistence/timetable/timetableStore';
+import type { TimetableState } from '../persistence/timetable/timetableState';
 
 /** `TimetableGate` provides it, so that its children never observe a missing timetable. */
 export const LoadedTimetableContext = createContext<Timetable | null>(null);

@@ -1,4 +1,4 @@
-import type { RefreshError } from '../../persistence/timetable/timetableStore';
+import type { RefreshError } from '../../persistence/timetable/timetableState';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { FullScreenState } from '../ui/FullScreenState';
 

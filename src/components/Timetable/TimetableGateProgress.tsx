@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useStyleTransition } from '../../hooks/useStyleTransition';
 import { useTimetableState } from '../../hooks/useTimetable';
-import type { TimetableState } from '../../persistence/timetable/timetableStore';
+import type { TimetableState } from '../../persistence/timetable/timetableState';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { ThemedText } from '../ui/ThemedText';

@@ -24,9 +24,11 @@ interface ConversionOptions {
 
 /** Converts validated records to the stored form. Throws a `FeedError` for an unusable feed. */
 export function* convertFeed(
-  records: FeedRecords,
+  validatedRecords: FeedRecords,
   options: ConversionOptions,
 ): Task<ConvertedFeed> {
+  const records = normalizeRecords(validatedRecords);
+  yield 0;
   const trips = yield* runSubtask(0, 0.7, groupTrips(records));
   const validCounts = {
     stops: records.stops.length,
@@ -54,6 +56,17 @@ export function* convertFeed(
   yield 1;
   const summary = summarizeFeed(stops, routes, skippedRecordCount);
   return { stops, routes, summary };
+}
+
+/** Names the stops that have no name, and drops the routes that have no direction. */
+function normalizeRecords({ stops, routes, trips }: FeedRecords): FeedRecords {
+  return {
+    stops: stops.map(stop =>
+      stop.name ? stop : { ...stop, name: stop.code || stop.id },
+    ),
+    routes: routes.filter(route => route.directions.length > 0),
+    trips,
+  };
 }
 
 /** A first timetable needs one valid record; a replacement needs at least half to be valid. */

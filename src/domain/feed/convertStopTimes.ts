@@ -60,12 +60,13 @@ function parseStopTime(
   const fields = (value ?? {}) as Record<string, unknown>;
   const stopId = parseId(fields.stopId);
   const sequence = parseNumber(fields.sequence);
-  const arrival = parseScheduledMinutes(
-    fields.scheduledArrival || fields.scheduledDeparture,
-  );
-  const departure = parseScheduledMinutes(
-    fields.scheduledDeparture || fields.scheduledArrival,
-  );
+  const arrivalTime = fields.scheduledArrival || fields.scheduledDeparture;
+  const departureTime = fields.scheduledDeparture || arrivalTime;
+  const arrival = parseScheduledMinutes(arrivalTime);
+  const departure =
+    departureTime === arrivalTime
+      ? arrival
+      : parseScheduledMinutes(departureTime);
   return stopId !== undefined &&
     knownStopIds.has(stopId) &&
     Number.isInteger(sequence) &&

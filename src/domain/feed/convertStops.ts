@@ -1,7 +1,7 @@
 import { createSearchKey } from '../search/searchKey';
 import type { Stop } from '../timetable/model';
 import type { ConvertedRoute, StopRecord } from './model';
-import { compareText } from './sortOrder';
+import { sortStops } from './sortOrder';
 import { runSubtask, visitItems, type Task } from './task';
 
 /** Returns the stops in A–Z order, each with its search key and the routes that call there. */
@@ -31,8 +31,6 @@ export function* convertStops(
   }
 
   yield* runSubtask(0, 0.7, visitItems(records, addStop));
-  yield* runSubtask(0.7, 1, visitItems(routes, addRouteToStops));
-  return [...stopsById.values()].sort((first, second) =>
-    compareText(first.searchKey, second.searchKey),
-  );
+  yield* runSubtask(0.7, 0.9, visitItems(routes, addRouteToStops));
+  return yield* runSubtask(0.9, 1, sortStops([...stopsById.values()]));
 }

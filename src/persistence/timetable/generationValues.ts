@@ -1,13 +1,7 @@
 import type { FlatShape } from '../../domain/feed/model';
-import type {
-  DirectionId,
-  Route,
-  RouteSchedule,
-  Stop,
-  StopPattern,
-  Trip,
-} from '../../domain/timetable/model';
+import type { DirectionId, Route, Stop } from '../../domain/timetable/model';
 import type { StorageFormat } from '../versionedValue';
+import type { StoredSchedule } from './scheduleEncoding';
 
 export interface StoredValue<Value> {
   key: string;
@@ -77,21 +71,13 @@ const tripIdsFormat = createFormat<string[][]>(idLists =>
   idLists.every(Array.isArray),
 );
 
-const scheduleFormat = createFormat<RouteSchedule>(
+const scheduleFormat = createFormat<StoredSchedule>(
   ({ directions, patterns }) =>
     directions.every(direction => Array.isArray(direction.stopIds)) &&
-    patterns.every(pattern =>
-      pattern.trips.every(trip => hasTripStructure(trip, pattern)),
+    patterns.every(({ stopIds, trips }) =>
+      trips.every(trip => trip[4].length === stopIds.length),
     ),
 );
-
-function hasTripStructure(trip: Trip, { stopIds }: StopPattern): boolean {
-  return (
-    Array.isArray(trip.daysOfWeek) &&
-    trip.arrivalMinutes.length === stopIds.length &&
-    trip.departureMinutes.length === stopIds.length
-  );
-}
 
 const shapeFormat = createFormat<FlatShape>(
   shape => shape.length % 2 === 0 && shape.every(Number.isFinite),

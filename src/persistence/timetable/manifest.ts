@@ -60,6 +60,10 @@ const manifestFormat: StorageFormat<Manifest> = {
   parse: data => manifestSchema.validateSync(data, { strict: true }),
 };
 
+export function getFetchedAt({ cacheMeta }: Manifest): Instant {
+  return Math.min(...cacheMeta.map(meta => meta.fetchedAt));
+}
+
 /** Returns null when the manifest is missing, corrupt or of a newer format. */
 export function readManifest(store: KeyValueStore): Manifest | null {
   const result = readVersionedValue(store, MANIFEST_KEY, manifestFormat);

@@ -1,10 +1,9 @@
-import chunk from 'lodash/chunk';
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
-import { getItem } from '../../domain/getItem';
+import type { FlatShape } from '../../domain/feed/model';
+import type { Coordinates } from '../../domain/geo/coordinates';
 import type {
   DirectionId,
-  RouteSchedule,
   ScheduledTrip,
   Timetable,
 } from '../../domain/timetable/model';
@@ -12,8 +11,9 @@ import type { KeyValueStore } from '../keyValueStore';
 import { readVersionedValue } from '../versionedValue';
 import { getGenerationValues, type StoredValue } from './generationValues';
 import type { Manifest } from './manifest';
+import { decodeSchedule, type StoredSchedule } from './scheduleEncoding';
 
-const EMPTY_SCHEDULE: RouteSchedule = { directions: [], patterns: [] };
+const EMPTY_SCHEDULE: StoredSchedule = { directions: [], patterns: [] };
 
 interface OpenOptions {
   timeZone: string;
@@ -45,14 +45,16 @@ export function openTimetable(
     return value ?? fallback;
   }
 
-  const getStopsById = once(() => indexById(stops));
+  const stopsById = indexById(stops);
   const routesById = indexById(routes);
   const getTripIds = once(() => readLazyValue(values.tripIds, []));
 
   const getRouteSchedule = memoize((routeId: string) =>
-    routesById.has(routeId)
-      ? readLazyValue(values.schedule(routeId), EMPTY_SCHEDULE)
-      : EMPTY_SCHEDULE,
+    decodeSchedule(
+      routesById.has(routeId)
+        ? readLazyValue(values.schedule(routeId), EMPTY_SCHEDULE)
+        : EMPTY_SCHEDULE,
+    ),
   );
 
   const getShape = memoize(
@@ -61,10 +63,7 @@ export function openTimetable(
       const shape = directions.some(({ id }) => id === directionId)
         ? readLazyValue(values.shape(routeId, directionId), [])
         : [];
-      return chunk(shape, 2).map(point => ({
-        lat: getItem(point, 0),
-        lon: getItem(point, 1),
-      }));
+      return decodeShape(shape);
     },
     (routeId, directionId) => `${directionId}/${routeId}`,
   );
@@ -88,7 +87,7 @@ export function openTimetable(
     timeZone,
     stops,
     routes,
-    findStop: stopId => getStopsById().get(stopId),
+    findStop: stopId => stopsById.get(stopId),
     findRoute: routeId => routesById.get(routeId),
     findTrip,
     getRouteSchedule,
@@ -103,6 +102,14 @@ function readValue<Value>(
 ): Value | null {
   const result = readVersionedValue(store, key, format);
   return result.status === 'readable' ? result.value : null;
+}
+
+function decodeShape(shape: FlatShape): Coordinates[] {
+  const points: Coordinates[] = [];
+  for (let index = 0; index < shape.length; index += 2) {
+    points.push({ lat: shape[index] ?? 0, lon: shape[index + 1] ?? 0 });
+  }
+  return points;
 }
 
 function indexById<Item extends { id: string }>(items: Item[]) {

@@ -10,10 +10,7 @@ import type { KeyValueStore } from '../keyValueStore';
 import { importFeed } from './importFeed';
 import { writeManifest, type CacheMeta, type Manifest } from './manifest';
 import { runInSlices } from './runInSlices';
-
-export type RefreshProgress =
-  | { phase: 'downloading'; receivedBytes: number }
-  | { phase: 'converting'; fraction: number };
+import type { RefreshProgress } from './timetableState';
 
 export interface FeedDependencies {
   store: KeyValueStore;
@@ -43,6 +40,7 @@ export async function refreshStoredFeed(
   });
   const cacheMeta = createCacheMeta(download?.etags ?? etags, getNow());
   if (download) {
+    onProgress({ phase: 'converting', fraction: 0 });
     const task = importFeed(store, download.bodies, {
       feedUrl,
       cacheMeta,

@@ -1,38 +1,12 @@
+import attempt from 'lodash/attempt';
 import { FeedError } from '../../domain/feed/feedError';
-import type { Instant } from '../../domain/time/calendar';
-import { DAY_MS } from '../../domain/time/durations';
+import { isFeedStale } from '../../domain/feed/isFeedStale';
 import type { Timetable } from '../../domain/timetable/model';
-import { readManifest, type Manifest } from './manifest';
+import { getFetchedAt, readManifest } from './manifest';
 import { openTimetable } from './openTimetable';
-import {
-  refreshStoredFeed,
-  type FeedDependencies,
-  type RefreshProgress,
-} from './refreshStoredFeed';
-
-export type RefreshError =
-  { kind: 'offline' | 'storage' } | { kind: 'feed'; cause: FeedError };
-
-export interface TimetableState {
-  timetable: Timetable | null;
-  /** When the feed last confirmed `timetable`; null without one. */
-  fetchedAt: Instant | null;
-  /** Null unless a refresh is running. */
-  progress: RefreshProgress | null;
-  /** The failure of the last refresh; null while one is running. */
-  error: RefreshError | null;
-}
-
-/** The timetable in use and its refresh. All functions work unbound. */
-export interface TimetableStore {
-  getState(): TimetableState;
-  subscribe(listener: () => void): () => void;
-  /** Joins a running refresh. Resolves to whether it succeeded, and never rejects. */
-  refreshTimetable(): Promise<boolean>;
-  /** Refreshes a missing or stale timetable, unless Retry-After forbids it. */
-  refreshIfStale(): void;
-  abortRefresh(): void;
-}
+import { refreshStoredFeed, type FeedDependencies } from './refreshStoredFeed';
+import type { TimetableState, TimetableStore } from './timetableState';
+import { removeUnusedValues } from './writeGeneration';
 
 interface StoreDependencies extends FeedDependencies {
   timeZone: string;
@@ -45,13 +19,11 @@ export function createTimetableStore(
   const { store, feedUrl, timeZone, getNow, isOnline } = dependencies;
   const listeners = new Set<() => void>();
   let manifest = readManifest(store);
-  let state: TimetableState = {
-    ...openManifest(manifest),
-    progress: null,
-    error: null,
-  };
+  let state: TimetableState = { ...openCache(), progress: null, error: null };
   let runningRefresh: Promise<boolean> | null = null;
   let controller: AbortController | null = null;
+  let isStaleCheckQueued = false;
+  let hasDiscardedTimetable = false;
   let retryAt = 0;
 
   function setState(changes: Partial<TimetableState>) {
@@ -59,23 +31,25 @@ export function createTimetableStore(
     listeners.forEach(listener => listener());
   }
 
-  function openManifest(stored: Manifest | null) {
+  function openCache() {
     const timetable =
-      stored && openTimetable(store, stored, { timeZone, onUnreadable });
-    return {
-      timetable,
-      fetchedAt: timetable && stored && getFetchedAt(stored),
-    };
+      manifest && openTimetable(store, manifest, { timeZone, onUnreadable });
+    const fetchedAt = timetable && manifest && getFetchedAt(manifest);
+    return { timetable, fetchedAt };
   }
 
   function onUnreadable(timetable: Timetable) {
     // The lookup runs during a render, in which no state may change.
-    queueMicrotask(() => {
-      if (timetable === state.timetable) {
-        setState({ timetable: null, fetchedAt: null });
-        refreshIfStale();
-      }
-    });
+    queueMicrotask(() => timetable === state.timetable && discardTimetable());
+  }
+
+  function discardTimetable() {
+    setState({ timetable: null, fetchedAt: null, error: { kind: 'storage' } });
+    // Storage that corrupts every write would otherwise cause endless downloads.
+    if (!hasDiscardedTimetable) {
+      hasDiscardedTimetable = true;
+      refreshIfStale();
+    }
   }
 
   async function runRefresh(): Promise<boolean> {
@@ -83,55 +57,56 @@ export function createTimetableStore(
       setState({ error: { kind: 'offline' } });
       return false;
     }
+    const current = state.timetable && manifest;
     controller = new AbortController();
     setState({
       progress: { phase: 'downloading', receivedBytes: 0 },
       error: null,
     });
     try {
-      const current = state.timetable && manifest;
       manifest = await refreshStoredFeed(dependencies, {
         current,
         signal: controller.signal,
         onProgress: progress => setState({ progress }),
       });
-      setState(
+      const cache =
         manifest.generation === current?.generation
-          ? { fetchedAt: getFetchedAt(manifest), progress: null }
-          : { ...openManifest(manifest), progress: null },
-      );
-      return true;
-    } catch (error) {
-      const isFeedError = error instanceof FeedError;
-      retryAt = getNow() + ((isFeedError && error.retryAfterMs) || 0);
-      setState({
-        progress: null,
-        error: isFeedError
-          ? { kind: 'feed', cause: error }
-          : { kind: 'storage' },
-      });
-      return false;
-    } finally {
-      controller.abort();
+          ? { timetable: state.timetable, fetchedAt: getFetchedAt(manifest) }
+          : openCache();
+      const error = cache.timetable ? null : { kind: 'storage' as const };
+      setState({ ...cache, progress: null, error });
+    } catch (cause) {
+      if (cause instanceof FeedError) {
+        retryAt = cause.retryAfterMs ? getNow() + cause.retryAfterMs : 0;
+        setState({ progress: null, error: { kind: 'feed', cause } });
+      } else {
+        setState({ progress: null, error: { kind: 'storage' } });
+      }
     }
+    controller.abort();
+    return state.error === null;
   }
 
   function refreshTimetable() {
     runningRefresh ??= runRefresh().finally(() => {
       runningRefresh = null;
+      if (isStaleCheckQueued) {
+        refreshIfStale();
+      }
     });
     return runningRefresh;
   }
 
   function refreshIfStale() {
-    const now = getNow();
-    const { fetchedAt } = state;
-    const isFresh =
-      fetchedAt !== null &&
-      manifest?.feedUrl === feedUrl &&
-      now >= fetchedAt &&
-      now - fetchedAt <= DAY_MS;
-    if (!isFresh && now >= retryAt) {
+    // The running refresh may be about to fail on the connection that was lost.
+    isStaleCheckQueued = runningRefresh !== null;
+    const { timetable, fetchedAt } = state;
+    const isStale =
+      timetable === null ||
+      fetchedAt === null ||
+      manifest?.feedUrl !== feedUrl ||
+      isFeedStale(fetchedAt, getNow());
+    if (isStale && getNow() >= retryAt) {
       refreshTimetable();
     }
   }
@@ -144,10 +119,15 @@ export function createTimetableStore(
     },
     refreshTimetable,
     refreshIfStale,
-    abortRefresh: () => controller?.abort(),
+    abortRefresh() {
+      isStaleCheckQueued = false;
+      controller?.abort();
+    },
+    removeOldGenerations() {
+      if (state.timetable && state.progress?.phase !== 'converting') {
+        // After a failure, the next launch or refresh removes the rest.
+        attempt(() => removeUnusedValues(store, manifest));
+      }
+    },
   };
-}
-
-function getFetchedAt({ cacheMeta }: Manifest): Instant {
-  return Math.min(...cacheMeta.map(meta => meta.fetchedAt));
 }

@@ -13,6 +13,7 @@ import {
   writeManifest,
   type Manifest,
 } from './manifest';
+import { encodeSchedule } from './scheduleEncoding';
 
 export type FeedSource = Pick<Manifest, 'feedUrl' | 'cacheMeta'>;
 
@@ -34,7 +35,7 @@ export function* writeGeneration(
   }
 
   function writeRoute({ route, schedule, shapes }: ConvertedRoute) {
-    writeValue(values.schedule(route.id), schedule);
+    writeValue(values.schedule(route.id), encodeSchedule(schedule));
     for (const { directionId, shape } of shapes) {
       writeValue(values.shape(route.id, directionId), shape);
     }
