@@ -27,7 +27,9 @@ export type RootStackParamList = {
   };
   RouteStops: { routeId: string; directionId: number };
   Timetable: { routeId: string; directionId: number; date?: IsoDate };
-  DirectCoaches: { fromStopId?: string } | undefined;
+  DirectCoaches: { fromStopId?: string; toStopId?: string } | undefined;
+  /** The stop picker of Direct coaches, with that screen's current stops. */
+  ChooseStop: { field: 'from' | 'to'; fromStopId?: string; toStopId?: string };
   News: undefined;
   Browser: { url: string };
   Help: undefined;

@@ -6,6 +6,7 @@ import {
   getIsoWeekday,
   type IsoDate,
 } from '../time/calendar';
+import { formatShortDate } from '../time/formatTime';
 import type { Timetable } from '../timetable/model';
 
 const DAYS_PER_WEEK = 7;
@@ -46,4 +47,9 @@ export function getWeek(
     previousWeekDate: stepBackDate < firstDate ? stepBackDate : null,
     nextWeekDate: stepForwardDate > lastDate ? stepForwardDate : null,
   };
+}
+
+/** Returns "Fri 15 Jan – Thu 21 Jan". */
+export function formatWeek({ firstDate, lastDate }: Week): string {
+  return `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`;
 }

@@ -1,38 +1,47 @@
 import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 import { findNextTripDeparture, getDateRange } from '../days/operatingDates';
+import type { CallTiming } from '../departures/callTiming';
+import {
+  listDepartureCandidates,
+  type LiveDepartureState,
+} from '../departures/departureCandidates';
 import { getLocalDate, type Instant, type IsoDate } from '../time/calendar';
 import type { StopPattern, Timetable } from '../timetable/model';
-import {
-  listCallIndexes,
-  listStopCalls,
-  type StopCall,
-} from '../timetable/stopCalls';
-import { getScheduledArrival } from '../timetable/tripInstance';
+import { listCallIndexes, type StopCall } from '../timetable/stopCalls';
 import { listStopPatterns, type StopPair } from './reachableStops';
 
 /** A departure from the From stop whose trip later calls at the To stop. */
-export interface DirectCoach extends StopCall {
+export interface DirectCoach extends CallTiming {
+  call: StopCall;
   /** Index of the To stop in the pattern's `stopIds`. */
   toStopIndex: number;
-  scheduledArrival: Instant;
 }
 
-/** Lists the coaches that the passenger can board on the calendar date `date`, in time order. */
+/** Lists the coaches that are scheduled to leave on the calendar date `date`, in that order. */
 export function listDirectCoaches(
   timetable: Timetable,
   stops: StopPair,
   date: IsoDate,
+  live: LiveDepartureState,
+  now: Instant,
 ): DirectCoach[] {
   const range = getDateRange(date, timetable.timeZone);
-  const calls = listStopCalls(timetable, stops.from, 'departure', range);
-  return calls.flatMap(call => {
-    const toStopIndex = findToStopIndex(call.pattern, call.stopIndex, stops);
-    if (toStopIndex === undefined) {
+  const coaches = listDepartureCandidates(
+    timetable,
+    stops.from,
+    live,
+    range,
+    now,
+  ).flatMap(({ call, ...timing }) => {
+    // A live departure that the cache lacks has no known stops.
+    if (!call) {
       return [];
     }
-    const scheduledArrival = getScheduledArrival(call, toStopIndex);
-    return { ...call, toStopIndex, scheduledArrival };
+    const toStopIndex = findToStopIndex(call.pattern, call.stopIndex, stops);
+    return toStopIndex === undefined ? [] : { ...timing, call, toStopIndex };
   });
+  return sortBy(coaches, coach => coach.scheduled);
 }
 
 /** Returns the first calendar date after `date` with a direct coach. */

@@ -52,6 +52,10 @@ export function listDirectionStops(
   });
 }
 
+export function countDistinctStops(directionStops: DirectionStop[]): number {
+  return new Set(directionStops.map(({ stop }) => stop.id)).size;
+}
+
 function listPublishedStopIds(
   timetable: Timetable,
   { route, direction }: RouteDirection,

@@ -40,3 +40,10 @@ export function listDirectionPatterns(
     .getRouteSchedule(route.id)
     .patterns.filter(pattern => pattern.directionId === direction.id);
 }
+
+export function getRouteDirectionKey({
+  route,
+  direction,
+}: RouteDirection): string {
+  return `${direction.id}/${route.id}`;
+}

@@ -15,10 +15,10 @@ export function listColumnLabels(
   grid: TimetableGrid,
   now: Instant,
 ): (ColumnLabel | null)[] {
-  const nextTrip = findNextTrip(grid, now);
+  const nextIndex = findNextColumnIndex(grid, now);
   const lastIndex = grid.columns.length - 1;
   return grid.columns.map((column, index) => {
-    if (column === nextTrip) {
+    if (index === nextIndex) {
       return 'next';
     }
     if (isRunning(column, now)) {
@@ -36,26 +36,25 @@ export function getOpeningColumnIndex(
   grid: TimetableGrid,
   now: Instant,
 ): number {
-  const nextTrip = findNextTrip(grid, now);
-  if (nextTrip) {
-    return grid.columns.indexOf(nextTrip);
-  }
   const isToday = grid.date === getLocalDate(now, grid.timeZone);
-  return isToday ? grid.columns.length - 1 : 0;
+  return (
+    findNextColumnIndex(grid, now) ?? (isToday ? grid.columns.length - 1 : 0)
+  );
 }
 
 /** A future date has no next trip, since an earlier date may have trips before it. */
-function findNextTrip(
+export function findNextColumnIndex(
   { date, timeZone, columns }: TimetableGrid,
   now: Instant,
-): TripInstance | undefined {
+): number | undefined {
   if (date > getLocalDate(now, timeZone)) {
     return undefined;
   }
-  return minBy(
+  const nextTrip = minBy(
     columns.filter(column => !hasStarted(column, now)),
     column => getScheduledDeparture(column, 0),
   );
+  return nextTrip && columns.indexOf(nextTrip);
 }
 
 function hasStarted(column: TripInstance, now: Instant): boolean {

@@ -18,6 +18,8 @@ const LONG_STOP_MINUTES = 5;
 export interface GridRow extends DirectionStop {
   /** A long stop has an `arrival` row and a `departure` row; any other has one `call` row. */
   kind: 'call' | 'arrival' | 'departure';
+  /** Index into the direction's merged stops; both rows of a long stop share it. */
+  directionStopIndex: number;
 }
 
 export interface TimetableGrid {
@@ -47,16 +49,25 @@ export function buildTimetableGrid(
   return {
     date,
     timeZone,
-    rows: stops.flatMap(stop => listStopRows(stop, trips)),
+    rows: stops.flatMap((stop, index) => listStopRows(stop, index, trips)),
     columns: sortColumns(trips, stops),
   };
 }
 
-function listStopRows(stop: DirectionStop, trips: TripInstance[]): GridRow[] {
+function listStopRows(
+  stop: DirectionStop,
+  directionStopIndex: number,
+  trips: TripInstance[],
+): GridRow[] {
   const kinds: GridRow['kind'][] = trips.some(trip => isLongStop(stop, trip))
     ? ['arrival', 'departure']
     : ['call'];
-  return kinds.map(kind => ({ ...stop, kind, key: `${stop.key}/${kind}` }));
+  return kinds.map(kind => ({
+    ...stop,
+    kind,
+    directionStopIndex,
+    key: `${stop.key}/${kind}`,
+  }));
 }
 
 /** The wait before a trip starts or after it ends is not a stop on the way. */

@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Ride } from '../../domain/directCoaches/directCoachResult';
+import type { StopPair } from '../../domain/directCoaches/reachableStops';
+import { formatCount } from '../../domain/text/formatCount';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useDirectCoachDay } from '../../hooks/useDirectCoachDay';
+import { useToday } from '../../hooks/useToday';
+import type { IsoDate } from '../../domain/time/calendar';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { DayPicker } from '../Days/DayPicker';
+import { LiveStatusBanner } from '../Live/LiveStatusBanner';
+import { ActionButton } from '../ui/ActionButton';
+import { DirectCoachCard } from './DirectCoachCard';
+import { DirectCoachGapState } from './DirectCoachGapState';
+
+interface Props {
+  stops: StopPair;
+  /** Scrolls with the results. */
+  stopPairCard: ReactNode;
+  /** Keep its identity, or every card re-renders. */
+  onRidePress(ride: Ride): void;
+  onChooseDestination(): void;
+}
+
+export function DirectCoachList({
+  stops,
+  stopPairCard,
+  onRidePress,
+  onChooseDestination,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const paddingBottom = useBottomPadding();
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
+  const [showsDeparted, setShowsDeparted] = useState(false);
+  const date = selectedDate ?? today;
+  const { day, banner, refresh } = useDirectCoachDay(stops, date);
+  const { departed, remaining, gap } = day;
+
+  const header = (
+    <View style={styles.header}>
+      {stopPairCard}
+      <DayPicker selectedDate={date} onSelect={setSelectedDate} />
+      <LiveStatusBanner banner={banner} onRetry={refresh} />
+      {departed.length > 0 && (
+        <ActionButton
+          variant="outlined"
+          icon={showsDeparted ? 'chevron-up' : 'history'}
+          label={`${showsDeparted ? 'Hide' : 'Show'} ${formatCount(departed.length, 'earlier coach', 'earlier coaches')}`}
+          onPress={() => setShowsDeparted(!showsDeparted)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={showsDeparted ? [...departed, ...remaining] : remaining}
+      keyExtractor={result => result.key}
+      renderItem={({ item }) => (
+        <DirectCoachCard result={item} date={date} onPress={onRidePress} />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        gap && (
+          <DirectCoachGapState
+            gap={gap}
+            onSelectDate={setSelectedDate}
+            onChooseDestination={onChooseDestination}
+          />
+        )
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}
+
+const createStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    header: {
+      gap: space.sm,
+      paddingHorizontal: space.gutter,
+      paddingTop: space.xs,
+      paddingBottom: 10,
+    },
+  });

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { splitRouteName } from '../../domain/routes/formatRoute';
+import type { RouteDirection } from '../../domain/routes/routeDirection';
+import { joinMetadata } from '../../domain/text/joinText';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { RouteCodeChip } from '../ui/RouteCodeChip';
+import { ThemedText } from '../ui/ThemedText';
+
+interface Props {
+  routeDirection: RouteDirection;
+  /** Follows the route's name: "8 stops" or a date. */
+  detail: string;
+}
+
+/** Its text grows only as far as a bar's, so that it leaves room for the content below. */
+export function DirectionHeading({ routeDirection, detail }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { route, direction } = routeDirection;
+  return (
+    <View style={styles.heading}>
+      <RouteCodeChip route={route} size="large" />
+      <View style={styles.text}>
+        <ThemedText
+          role="heading"
+          variant="subtitle"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {direction.label}
+        </ThemedText>
+        <ThemedText
+          variant="metadataName"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {joinMetadata(splitRouteName(route).title, detail)}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
+const createStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+    text: { flex: 1, gap: space.xxs },
+  });

@@ -1,0 +1,80 @@
+import sumBy from 'lodash/sumBy';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import type { TripInstance } from '../../domain/timetable/tripInstance';
+import type { TimetableGrid } from '../../domain/timetableGrid/timetableGrid';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { ThemedText } from '../ui/ThemedText';
+import { StopColumn } from './StopColumn';
+import { TripColumns } from './TripColumns';
+import { useColumnLayout } from './useColumnLayout';
+import type { RenderWindow } from './useRenderWindow';
+import { useRowLayouts } from './useRowLayouts';
+
+interface Props {
+  grid: TimetableGrid;
+  renderWindow: RenderWindow;
+  scrollOffset: SharedValue<number>;
+  onTripPress(column: TripInstance): void;
+}
+
+const LEGEND = [
+  '–  does not stop',
+  '+1  next day',
+  'Tap a column to follow it',
+];
+
+/** The fixed stop column beside the scrolling trip columns, above the legend. */
+export function GridBody({
+  grid,
+  renderWindow,
+  scrollOffset,
+  onTripPress,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  const { stopColumnWidth } = useColumnLayout(grid.columns.length);
+  const { rowLayouts, setRowHeight } = useRowLayouts(grid.rows);
+  return (
+    <>
+      <View style={styles.columns}>
+        <StopColumn
+          rows={grid.rows}
+          width={stopColumnWidth}
+          onRowLayout={setRowHeight}
+        />
+        <TripColumns
+          key={grid.date}
+          grid={grid}
+          rowLayouts={rowLayouts.filter(
+            ({ top, height }) =>
+              top + height > renderWindow.top && top < renderWindow.bottom,
+          )}
+          height={sumBy(rowLayouts, ({ height }) => height)}
+          scrollOffset={scrollOffset}
+          onTripPress={onTripPress}
+        />
+      </View>
+      <View aria-hidden style={styles.legend}>
+        {LEGEND.map(text => (
+          <ThemedText key={text} variant="metadata" color="textMuted">
+            {text}
+          </ThemedText>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const createStyles = ({ space }: Theme) =>
+  StyleSheet.create({
+    columns: { flexDirection: 'row' },
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: space.gutter,
+      rowGap: space.xs,
+      paddingHorizontal: space.gutter,
+      paddingTop: space.gutter,
+    },
+  });

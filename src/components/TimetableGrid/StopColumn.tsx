@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GridRow } from '../../domain/timetableGrid/timetableGrid';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { ThemedText } from '../ui/ThemedText';
+import { isRowStriped, MIN_ROW_HEIGHT } from './useRowLayouts';
+
+interface Props {
+  rows: GridRow[];
+  width: number;
+  onRowLayout(rowKey: string, height: number): void;
+}
+
+const KIND_LABELS = { arrival: 'arr', departure: 'dep' };
+
+/** Hidden from screen readers, since each time cell names its stop. */
+export const StopColumn = memo(function StopColumn({
+  rows,
+  width,
+  onRowLayout,
+}: Props) {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View aria-hidden style={[styles.column, { width }]}>
+      {rows.map(row => (
+        <View
+          key={row.key}
+          testID="timetable-stop-cell"
+          onLayout={event =>
+            onRowLayout(row.key, event.nativeEvent.layout.height)
+          }
+          style={[styles.cell, isRowStriped(row) && styles.striped]}
+        >
+          {row.kind !== 'departure' && (
+            <ThemedText variant="label" style={styles.name}>
+              {row.stop.name}
+            </ThemedText>
+          )}
+          {row.kind !== 'call' && (
+            <ThemedText
+              variant="metadata"
+              color="textMuted"
+              style={styles.kind}
+            >
+              {KIND_LABELS[row.kind]}
+            </ThemedText>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const createStyles = ({ colors, space }: Theme) =>
+  StyleSheet.create({
+    column: { borderRightWidth: 1, borderRightColor: colors.border },
+    cell: {
+      minHeight: MIN_ROW_HEIGHT,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      alignContent: 'center',
+      columnGap: space.xs,
+      paddingLeft: space.gutter,
+      paddingRight: space.sm,
+      paddingVertical: 6,
+    },
+    striped: { backgroundColor: colors.surfaceMuted },
+    name: { flexShrink: 1, lineHeight: 18 },
+    kind: { marginLeft: 'auto' },
+  });
