@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FavoriteNameUpdater } from './src/components/Favorites/FavoriteNameUpdater';
+import { AppErrorBoundary } from './src/components/ui/AppErrorBoundary';
 import { NoticeHost } from './src/components/ui/NoticeHost';
 import { LiveFeedProvider } from './src/contexts/LiveFeedContext';
 import { LocationProvider } from './src/contexts/LocationContext';
@@ -10,7 +11,7 @@ import type { PlatformAdapters } from './src/contexts/platformAdapters';
 import { PlatformAdaptersContext } from './src/contexts/PlatformAdaptersContext';
 import { QueryProvider } from './src/contexts/QueryProvider';
 import { TimetableProvider } from './src/contexts/TimetableContext';
-import { RootStackNavigator } from './src/navigators/RootStackNavigator';
+import { NavigationRoot } from './src/navigators/NavigationRoot';
 import { ThemeProvider } from './src/theme/ThemeContext';
 
 interface Props {
@@ -24,19 +25,21 @@ export function App({ adapters }: Props) {
         <SafeAreaProvider>
           <KeyboardProvider preload={false}>
             <ThemeProvider>
-              <PersistentValuesProvider>
-                <QueryProvider>
-                  <TimetableProvider>
-                    <LiveFeedProvider>
-                      <LocationProvider>
-                        <RootStackNavigator />
-                        <FavoriteNameUpdater />
-                      </LocationProvider>
-                    </LiveFeedProvider>
-                  </TimetableProvider>
-                  <NoticeHost />
-                </QueryProvider>
-              </PersistentValuesProvider>
+              <AppErrorBoundary>
+                <PersistentValuesProvider>
+                  <QueryProvider>
+                    <TimetableProvider>
+                      <LiveFeedProvider>
+                        <LocationProvider>
+                          <NavigationRoot />
+                          <FavoriteNameUpdater />
+                        </LocationProvider>
+                      </LiveFeedProvider>
+                    </TimetableProvider>
+                    <NoticeHost />
+                  </QueryProvider>
+                </PersistentValuesProvider>
+              </AppErrorBoundary>
             </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

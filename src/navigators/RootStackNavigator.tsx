@@ -16,19 +16,20 @@ import { MainTabNavigator } from './MainTabNavigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootStackNavigator() {
- return (
-<Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="MainTabs" component={MainTabNavigator} />
-          <Stack.Screen name="StopDetail" component={StopDetailScreen} />
-          <Stack.Screen name="RouteStops" component={RouteStopsScreen} />
-          <Stack.Screen name="Timetable" component={TimetableScreen} />
-          <Stack.Screen name="DirectCoaches" component={DirectCoachesScreen} />
-          <Stack.Screen name="ChooseStop" component={ChooseStopScreen} />
-          <Stack.Screen name="News" component={NewsScreen} />
-          <Stack.Screen name="Browser" component={BrowserScreen} />
-          <Stack.Screen name="Help" component={HelpScreen} />
-          <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Licences" component={LicencesScreen} />
-          <Stack.Screen name="NotFound" component={NotFoundScreen} />
-        </Stack.Navigator>);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="MainTabs" component={MainTabNavigator} />
+      <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="RouteStops" component={RouteStopsScreen} />
+      <Stack.Screen name="Timetable" component={TimetableScreen} />
+      <Stack.Screen name="DirectCoaches" component={DirectCoachesScreen} />
+      <Stack.Screen name="ChooseStop" component={ChooseStopScreen} />
+      <Stack.Screen name="News" component={NewsScreen} />
+      <Stack.Screen name="Browser" component={BrowserScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="NotFound" component={NotFoundScreen} />
+    </Stack.Navigator>
+  );
 }

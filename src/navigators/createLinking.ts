@@ -42,11 +42,14 @@ const config: Linking['config'] = {
   },
 };
 
-export function createLinking(deepLinks: DeepLinkAdapter): Linking {
+export function createLinking(
+  deepLinks: DeepLinkAdapter,
+  opensLaunchLink: boolean,
+): Linking {
   return {
     prefixes: [LINK_PREFIX],
     config,
-    getInitialURL: () => deepLinks.getInitialUrl(),
+    getInitialURL: () => (opensLaunchLink ? deepLinks.getInitialUrl() : null),
     subscribe: listener => deepLinks.subscribe(listener),
     getStateFromPath(path, options) {
       try {

@@ -3,10 +3,19 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { FullScreenState } from './FullScreenState';
 import { ScreenLayout } from './ScreenLayout';
 
+interface Props {
+  onReset?(): void;
+}
+
 /** Replaces a crashed subtree with a screen that mounts it again. */
-export function AppErrorBoundary({ children }: PropsWithChildren) {
+export function AppErrorBoundary({
+  onReset,
+  children,
+}: PropsWithChildren<Props>) {
   return (
-    <ErrorBoundary FallbackComponent={CrashState}>{children}</ErrorBoundary>
+    <ErrorBoundary FallbackComponent={CrashState} onReset={onReset}>
+      {children}
+    </ErrorBoundary>
   );
 }
 
