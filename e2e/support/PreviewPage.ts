@@ -10,14 +10,14 @@ import type { SafeAreaInsets } from '../../dev/preview/previewSettings';
 import type { Backend } from '../../dev/preview/server/startBackend';
 import { LINK_PREFIX } from '../../src/domain/links/createTripUrl';
 
-/** A response can start another request, so the network must stay quiet for this long. */
-const QUIET_PERIOD_MS = 250;
+/** A response can start another request, so the network must stay quiet for this many frames. */
+const QUIET_FRAME_COUNT = 12;
 
 /** Drives one page of the preview and the feed server that belongs to it. */
 export class PreviewPage {
   readonly server: FeedServer;
   private readonly pendingRequests = new Set<Request>();
-  private lastNetworkEventTime = 0;
+  private networkEventCount = 0;
 
   constructor(
     readonly page: Page,
@@ -96,12 +96,15 @@ export class PreviewPage {
 
   /** Waits for every request except those that a latency or hang switch holds. */
   async waitForNetworkIdle(): Promise<void> {
-    const startTime = Date.now();
-    const isIdle = () =>
-      Date.now() - Math.max(startTime, this.lastNetworkEventTime) >
-        QUIET_PERIOD_MS &&
-      [...this.pendingRequests].every(request => this.isHeldByServer(request));
-    await expect.poll(isIdle, { intervals: [50], timeout: 60_000 }).toBe(true);
+    const isIdle = async () => {
+      const initialEventCount = this.networkEventCount;
+      await this.page.evaluate(waitForFrames, QUIET_FRAME_COUNT);
+      return (
+        this.networkEventCount === initialEventCount &&
+        [...this.pendingRequests].every(request => this.isHeldByServer(request))
+      );
+    };
+    await expect.poll(isIdle, { intervals: [0], timeout: 90_000 }).toBe(true);
   }
 
   private isHeldByServer(request: Request): boolean {
@@ -112,11 +115,18 @@ export class PreviewPage {
   }
 
   private trackRequest(request: Request, isPending: boolean) {
-    this.lastNetworkEventTime = Date.now();
+    this.networkEventCount += 1;
     if (isPending) {
       this.pendingRequests.add(request);
     } else {
       this.pendingRequests.delete(request);
     }
+  }
+}
+
+/** Runs in the page. Unlike elapsed time, frames do not pass while the page is busy. */
+async function waitForFrames(frameCount: number) {
+  for (let index = 0; index < frameCount; index++) {
+    await new Promise(resolve => requestAnimationFrame(resolve));
   }
 }

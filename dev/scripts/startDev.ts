@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { assertPortIsFree } from '../preview/server/assertPortIsFree';
+import { parseDevArguments } from '../preview/server/parseDevArguments';
+import { startBackend } from '../preview/server/startBackend';
+import { startPreviewServer } from '../preview/server/startPreviewServer';
+
+const HOST = '127.0.0.1';
+const PORTS = { Preview: 5173, 'Feed server': 4000, Metro: 8081 };
+const USAGE = 'Usage: npm run dev [-- --data DIR --now ISO]';
+
+/** Metro is the only child process. It ends with this one, and this one with it. */
+function startMetro() {
+  const cliPath = require.resolve('@react-native-community/cli/build/bin.js');
+  const options = [
+    '--host',
+    HOST,
+    '--port',
+    String(PORTS.Metro),
+    '--no-interactive',
+  ];
+  const metro = spawn(process.execPath, [cliPath, 'start', ...options], {
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+  metro.on('exit', exitCode => process.exit(exitCode ?? 0));
+  process.on('exit', () => metro.kill());
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => process.exit());
+  }
+}
+
+async function startDev() {
+  const options = parseDevArguments(process.argv.slice(2));
+  for (const [serviceName, port] of Object.entries(PORTS)) {
+    await assertPortIsFree(port, serviceName);
+  }
+  const { settings } = await startBackend({
+    ...options,
+    feedPort: PORTS['Feed server'],
+    isSimulated: true,
+  });
+  await startPreviewServer(settings, PORTS.Preview);
+  startMetro();
+
+  const { operatorName, timeZone } = settings.configuration;
+  const now = new Date(Date.now() + settings.clockOffsetMs).toISOString();
+  console.log(`\nWaypost on ${operatorName} (${timeZone}), at ${now}\n`);
+  for (const [serviceName, port] of Object.entries(PORTS)) {
+    console.log(`  ${serviceName.padEnd(12)} http://${HOST}:${port}`);
+  }
+  console.log('\nPress Ctrl-C to stop.\n');
+}
+
+startDev().catch(error => {
+  console.error(`${error.message}\n${USAGE}`);
+  process.exit(1);
+});

@@ -1,0 +1,132 @@
+import type { Page } from '@playwright/test';
+import { buildFeed } from '../dev/fixtures/buildFeed';
+import { buildTrip } from '../dev/fixtures/buildRecords';
+import { expect, test } from './support/test';
+
+const STOP_PATH = 'stops/KIN';
+const STOP_TITLE = { name: 'Kinross Park & Ride' };
+const OFFLINE_TEXT = 'Offline – scheduled times';
+
+test.describe('in a phone-sized window', () => {
+  test('shows the app without the panel', async ({ preview, page }) => {
+    await preview.open(STOP_PATH);
+
+    await expect(page.getByRole('heading', STOP_TITLE)).toBeVisible();
+    await expect(page.getByRole('complementary')).toHaveCount(0);
+  });
+
+  test('delivers a deep link to the running app', async ({ preview, page }) => {
+    await preview.open('more');
+
+    await preview.openLink(STOP_PATH);
+
+    await expect(page.getByRole('heading', STOP_TITLE)).toBeVisible();
+  });
+
+  test('keeps a favorite across a reload', async ({ preview, page }) => {
+    await preview.open(STOP_PATH);
+    await page.getByLabel(/favorites/i).click();
+
+    await preview.open('favorites');
+
+    await expect(page.getByText(STOP_TITLE.name)).toBeVisible();
+  });
+
+  test('keeps the timetable across an offline reload', async ({
+    preview,
+    page,
+  }) => {
+    await preview.open(STOP_PATH);
+    await page.getByRole('heading', STOP_TITLE).waitFor();
+    await preview.updatePhone({ isOnline: false });
+
+    await preview.restartApp();
+
+    await expect(page.getByRole('heading', STOP_TITLE)).toBeVisible();
+  });
+
+  test('scales text by the font scale', async ({ preview, page }) => {
+    await preview.open(STOP_PATH);
+
+    await preview.updatePhone({ fontScale: 2 });
+
+    await expect(page.getByText('KIN · Northbound')).toHaveCSS(
+      'font-size',
+      '30px',
+    );
+  });
+
+  test('requests nothing from another host for a map', async ({
+    preview,
+    page,
+  }) => {
+    const hostNames = new Set<string>();
+    page.on('request', request =>
+      hostNames.add(new URL(request.url()).hostname),
+    );
+
+    await preview.open('map');
+    await page.locator('.map-land').waitFor();
+
+    expect([...hostNames]).toEqual(['127.0.0.1']);
+  });
+});
+
+test.describe('with punctuation in a stop id', () => {
+  const stopId = 'a.b#1:[2]~';
+  test.use({
+    feed: buildFeed({
+      stops: [{ id: stopId, name: 'Market Square' }],
+      trips: [buildTrip({ calls: [`${stopId} 10:00`, 'B 11:00'] })],
+    }),
+  });
+
+  test('opens the encoded link path', async ({ preview, page }) => {
+    await preview.open(`stops/${encodeURIComponent(stopId)}`);
+
+    await expect(
+      page.getByRole('heading', { name: 'Market Square' }),
+    ).toBeVisible();
+  });
+});
+
+test.describe('in a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+  const getPhone = (page: Page) => page.getByTitle('Phone').contentFrame();
+
+  test.beforeEach(async ({ preview, page }) => {
+    await preview.open(STOP_PATH);
+    await getPhone(page).getByRole('heading', STOP_TITLE).waitFor();
+  });
+
+  test('takes the phone offline from the panel', async ({ page }) => {
+    await page.getByLabel('Offline').check();
+
+    await expect(getPhone(page).getByText(OFFLINE_TEXT)).toBeVisible();
+  });
+
+  test('delays trips from the panel', async ({ preview, page }) => {
+    await page.getByLabel('Delay').selectOption('25 min late');
+
+    await preview.advanceTime(30_000);
+
+    await expect(
+      getPhone(page).getByText('Late · 25 min').first(),
+    ).toBeVisible();
+  });
+
+  test('switches the theme from the panel', async ({ page }) => {
+    await page.getByLabel('Theme').selectOption('Dark');
+
+    await expect(getPhone(page).locator('.map')).toHaveAttribute(
+      'data-color-scheme',
+      'dark',
+    );
+  });
+
+  test('mirrors the path of the app in the address bar', async ({ page }) => {
+    await getPhone(page).getByRole('button', { name: 'Back' }).click();
+
+    await expect(page).toHaveURL(/\/stops$/);
+  });
+});
