@@ -10,7 +10,7 @@ interface Props {
   isPassed?: boolean;
 }
 
-const LINE_WIDTH = 5;
+export const ROUTE_LINE_WIDTH = 5;
 
 export const RouteLine = memo(RouteLineContent);
 
@@ -25,7 +25,7 @@ function RouteLineContent({ points, routeId, isPassed = false }: Props) {
     <MapLine
       points={points}
       color={isPassed ? colors.inactive : routeColor}
-      width={LINE_WIDTH}
+      width={ROUTE_LINE_WIDTH}
       // Where a route uses one road twice, the part that is still ahead is on top.
       zIndex={isPassed ? 0 : 1}
     />

@@ -1,35 +1,30 @@
+import clamp from 'lodash/clamp';
 import { RADIANS_PER_DEGREE, type Bounds } from '../geo/coordinates';
 
 /**
- * Square cells of the Mercator plane that cover a viewport. They are aligned
+ * Cells that cover a viewport and are about square on screen. They are aligned
  * to the globe, not to the viewport, so a pan leaves each stop in its cell.
  */
 export interface MarkerGrid {
-  /** In degrees of longitude. */
-  cellSize: number;
+  cellWidthDegrees: number;
+  cellHeightDegrees: number;
+  /** Columns count east from the prime meridian, and continue past the antimeridian. */
   firstColumn: number;
-  firstRow: number;
   columnCount: number;
+  /** Rows count north from the equator. */
+  firstRow: number;
   rowCount: number;
-  /** The area of all cells. `east` exceeds 180 across the antimeridian. */
-  bounds: Bounds;
-  degreesPerPoint: number;
+  lonDegreesPerPoint: number;
 }
 
 const MIN_CELL_SIZE_POINTS = 52;
-/** Cell sizes are powers of this factor, so a small zoom keeps the grid. */
+/** Cell widths are powers of this factor, so a small zoom keeps the grid. */
 const CELL_SIZE_FACTOR = Math.SQRT2;
+/** The cells' aspect ratio changes only when a pan crosses into another band. */
+const LATITUDE_BAND_DEGREES = 10;
+const MAX_BAND_LATITUDE = 80;
 /** Guards the logarithm against a viewport without width. */
 const MIN_LON_SPAN = 1e-6;
-
-/** Returns the Mercator y of `lat`, on the scale of degrees of longitude. */
-export function projectLatitude(lat: number): number {
-  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
-
-function unprojectLatitude(y: number): number {
-  return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
 
 /** Returns the finest grid over `viewport` that has at most `maxCellCount` cells. */
 export function createMarkerGrid(
@@ -37,41 +32,50 @@ export function createMarkerGrid(
   mapWidth: number,
   maxCellCount: number,
 ): MarkerGrid {
-  const { south, west, north } = viewport;
-  const east = viewport.east < west ? viewport.east + 360 : viewport.east;
-  const degreesPerPoint = Math.max(east - west, MIN_LON_SPAN) / mapWidth;
-  const minCellSize = MIN_CELL_SIZE_POINTS * degreesPerPoint;
-  let exponent = Math.ceil(Math.log(minCellSize) / Math.log(CELL_SIZE_FACTOR));
-  let grid: MarkerGrid;
-  do {
-    const cellSize = CELL_SIZE_FACTOR ** exponent;
-    grid = coverBounds({ south, west, north, east }, cellSize, degreesPerPoint);
-    exponent += 1;
-  } while (grid.columnCount * grid.rowCount > maxCellCount);
-  return grid;
+  const { south, north } = viewport;
+  // Maps report a viewport across the antimeridian in several ways.
+  const west = viewport.west < -180 ? viewport.west + 360 : viewport.west;
+  const lonDelta = viewport.east - viewport.west;
+  const lonSpan = Math.max(
+    lonDelta < 0 ? lonDelta + 360 : lonDelta,
+    MIN_LON_SPAN,
+  );
+  const lonDegreesPerPoint = lonSpan / mapWidth;
+  const aspectRatio = getCellAspectRatio((south + north) / 2);
+
+  function createGrid(exponent: number): MarkerGrid {
+    const cellWidthDegrees = CELL_SIZE_FACTOR ** exponent;
+    const cellHeightDegrees = cellWidthDegrees * aspectRatio;
+    const firstColumn = Math.floor(west / cellWidthDegrees);
+    const lastColumn = Math.floor((west + lonSpan) / cellWidthDegrees);
+    const firstRow = Math.floor(south / cellHeightDegrees);
+    const lastRow = Math.floor(north / cellHeightDegrees);
+    const columnCount = lastColumn - firstColumn + 1;
+    const rowCount = lastRow - firstRow + 1;
+    return columnCount * rowCount > maxCellCount
+      ? createGrid(exponent + 1)
+      : {
+          cellWidthDegrees,
+          cellHeightDegrees,
+          firstColumn,
+          columnCount,
+          firstRow,
+          rowCount,
+          lonDegreesPerPoint,
+        };
+  }
+
+  const minCellWidth = MIN_CELL_SIZE_POINTS * lonDegreesPerPoint;
+  return createGrid(
+    Math.ceil(Math.log(minCellWidth) / Math.log(CELL_SIZE_FACTOR)),
+  );
 }
 
-function coverBounds(
-  bounds: Bounds,
-  cellSize: number,
-  degreesPerPoint: number,
-): MarkerGrid {
-  const firstColumn = Math.floor(bounds.west / cellSize);
-  const endColumn = Math.floor(bounds.east / cellSize) + 1;
-  const firstRow = Math.floor(projectLatitude(bounds.south) / cellSize);
-  const endRow = Math.floor(projectLatitude(bounds.north) / cellSize) + 1;
-  return {
-    cellSize,
-    firstColumn,
-    firstRow,
-    columnCount: endColumn - firstColumn,
-    rowCount: endRow - firstRow,
-    bounds: {
-      south: unprojectLatitude(firstRow * cellSize),
-      west: firstColumn * cellSize,
-      north: unprojectLatitude(endRow * cellSize),
-      east: endColumn * cellSize,
-    },
-    degreesPerPoint,
-  };
+/** On a Mercator map, a degree of latitude is 1 / cos(lat) times as long as one of longitude. */
+function getCellAspectRatio(lat: number): number {
+  const bandLat =
+    Math.round(lat / LATITUDE_BAND_DEGREES) * LATITUDE_BAND_DEGREES;
+  return Math.cos(
+    clamp(bandLat, -MAX_BAND_LATITUDE, MAX_BAND_LATITUDE) * RADIANS_PER_DEGREE,
+  );
 }

@@ -1,11 +1,12 @@
 import sortBy from 'lodash/sortBy';
-import type { Bounds, Coordinates } from '../geo/coordinates';
-import type { Stop } from '../timetable/model';
+import times from 'lodash/times';
 import {
-  createMarkerGrid,
-  projectLatitude,
-  type MarkerGrid,
-} from './markerGrid';
+  RADIANS_PER_DEGREE,
+  type Bounds,
+  type Coordinates,
+} from '../geo/coordinates';
+import type { Stop } from '../timetable/model';
+import { createMarkerGrid, type MarkerGrid } from './markerGrid';
 
 /** One stop, or a cluster of several. */
 export interface StopGroup extends Coordinates {
@@ -28,22 +29,29 @@ export function listStopMarkers(
 ): StopGroup[] {
   const grid = createMarkerGrid(viewport, mapWidth, MAX_GROUP_COUNT);
   const groups = groupStopsByCell(stops, grid).map(createGroup);
-  return mergeCloseGroups(groups, MIN_SPACING_POINTS * grid.degreesPerPoint);
+  return mergeCloseGroups(groups, MIN_SPACING_POINTS * grid.lonDegreesPerPoint);
 }
 
 function groupStopsByCell(stops: readonly Stop[], grid: MarkerGrid): Stop[][] {
-  const { cellSize, firstColumn, firstRow, columnCount } = grid;
-  const { south, west, north, east } = grid.bounds;
-  const cells = new Array<Stop[] | undefined>(columnCount * grid.rowCount);
+  const { cellWidthDegrees, firstColumn, columnCount } = grid;
+  const { cellHeightDegrees, firstRow, rowCount } = grid;
+  const cells = times(columnCount * rowCount, (): Stop[] => []);
+  const { floor } = Math;
   for (const stop of stops) {
-    const lon = stop.lon < west ? stop.lon + 360 : stop.lon;
-    if (lon < east && stop.lat >= south && stop.lat < north) {
-      const column = Math.floor(lon / cellSize) - firstColumn;
-      const row = Math.floor(projectLatitude(stop.lat) / cellSize) - firstRow;
-      (cells[row * columnCount + column] ??= []).push(stop);
+    const row = floor(stop.lat / cellHeightDegrees) - firstRow;
+    if (row < 0 || row >= rowCount) {
+      continue;
+    }
+    let column = floor(stop.lon / cellWidthDegrees) - firstColumn;
+    if (column < 0) {
+      // The grid may reach this stop across the antimeridian.
+      column = floor((stop.lon + 360) / cellWidthDegrees) - firstColumn;
+    }
+    if (column < columnCount) {
+      cells[row * columnCount + column]?.push(stop);
     }
   }
-  return cells.filter(cell => cell !== undefined);
+  return cells.filter(cell => cell.length > 0);
 }
 
 function createGroup(stops: Stop[]): StopGroup {
@@ -62,20 +70,21 @@ function createGroup(stops: Stop[]): StopGroup {
  */
 function mergeCloseGroups(
   groups: StopGroup[],
-  minSpacing: number,
+  minLonSpacing: number,
 ): StopGroup[] {
-  const markers: { x: number; y: number; group: StopGroup }[] = [];
+  const mergedGroups: StopGroup[] = [];
   for (const group of sortBy(groups, ({ stops }) => -stops.length)) {
-    const x = group.lon;
-    const y = projectLatitude(group.lat);
-    const neighbor = markers.find(
-      other => Math.hypot(other.x - x, other.y - y) < minSpacing,
-    );
+    const latScale = 1 / Math.cos(group.lat * RADIANS_PER_DEGREE);
+    const neighbor = mergedGroups.find(other => {
+      const x = other.lon - group.lon;
+      const y = (other.lat - group.lat) * latScale;
+      return x * x + y * y < minLonSpacing * minLonSpacing;
+    });
     if (neighbor) {
-      neighbor.group.stops = neighbor.group.stops.concat(group.stops);
+      neighbor.stops = neighbor.stops.concat(group.stops);
     } else {
-      markers.push({ x, y, group });
+      mergedGroups.push(group);
     }
   }
-  return markers.map(({ group }) => group);
+  return mergedGroups;
 }
