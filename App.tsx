@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FavoriteNameUpdater } from './src/components/Favorites/FavoriteNameUpdater';
 import { AppErrorBoundary } from './src/components/ui/AppErrorBoundary';
+import { SavedTripMonitor } from './src/components/SavedTrips/SavedTripMonitor';
 import { NoticeHost } from './src/components/ui/NoticeHost';
 import { LiveFeedProvider } from './src/contexts/LiveFeedContext';
 import { LocationProvider } from './src/contexts/LocationContext';
@@ -33,6 +34,7 @@ export function App({ adapters }: Props) {
                         <LocationProvider>
                           <NavigationRoot />
                           <FavoriteNameUpdater />
+                          <SavedTripMonitor />
                         </LocationProvider>
                       </LiveFeedProvider>
                     </TimetableProvider>

@@ -6,6 +6,7 @@ import { AboutScreen } from '../screens/About/AboutScreen';
 import { LicencesScreen } from '../screens/About/LicencesScreen';
 import { NotFoundScreen } from '../screens/NotFound/NotFoundScreen';
 import type { RootStackParamList } from '../screens/screenParams';
+import { ServiceScreen } from '../screens/Service/ServiceScreen';
 import { StopDetailScreen } from '../screens/StopDetail/StopDetailScreen';
 import { RouteStopsScreen } from '../screens/Routes/RouteStopsScreen';
 import { TimetableScreen } from '../screens/Timetable/TimetableScreen';
@@ -20,6 +21,7 @@ export function RootStackNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="MainTabs" component={MainTabNavigator} />
       <Stack.Screen name="StopDetail" component={StopDetailScreen} />
+      <Stack.Screen name="Service" component={ServiceScreen} />
       <Stack.Screen name="RouteStops" component={RouteStopsScreen} />
       <Stack.Screen name="Timetable" component={TimetableScreen} />
       <Stack.Screen name="DirectCoaches" component={DirectCoachesScreen} />

@@ -27,6 +27,8 @@ export const lightColors = {
   searchMatch: '#FEF3C7',
   link: '#1D4ED8',
   onRoute: '#FFFFFF',
+  /** A vehicle whose position is out of date; carries `onRoute` text. */
+  staleVehicle: '#5B6372',
   destructive: '#B91C1C',
   onDestructive: '#FFFFFF',
   successFill: '#DCFCE7',

@@ -45,10 +45,11 @@ export function assignStopRole(
   role: StopRole,
   stopIndex: number | null,
 ): PassengerStops {
-  const { boarding, alighting } = { ...stops, [role]: stopIndex };
+  const nextStops: PassengerStops = { ...stops, [role]: stopIndex };
+  const { boarding, alighting } = nextStops;
   return boarding !== null && alighting !== null && boarding >= alighting
     ? { ...NO_PASSENGER_STOPS, [role]: stopIndex }
-    : { boarding, alighting };
+    : nextStops;
 }
 
 /** Resolves navigation parameters. A sequence that cannot have its role is ignored. */

@@ -94,7 +94,7 @@ export function getStopRowContent(
     isCancelled,
     isPassed,
     isNext,
-    notes: compact([nextStopNote, departureNote]),
+    notes: compact([nextStopNote, isPassed && mark?.label, departureNote]),
     mark,
     spokenLabel: joinSpokenParts(
       name,

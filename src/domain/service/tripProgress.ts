@@ -43,11 +43,12 @@ export interface TripProgress {
 
 export function getTripProgress(
   { instance, path, stops }: Service,
-  { response, isCurrent, lastKnown }: TripLiveData,
+  live: TripLiveData,
   now: Instant,
 ): TripProgress {
+  const { response, isCurrent, lastKnown } = live;
   const liveTrip = response?.data ?? null;
-  const status = getTripStatus(liveTrip, lastKnown);
+  const status = getTripStatus(live);
   const isCancelled = status === 'cancelled';
   const hasCurrentTrip = isCurrent && liveTrip !== null;
   const predictions =
@@ -101,15 +102,15 @@ export function getTripProgress(
 }
 
 /** `lastKnown` merges every response, so it decides whether the trip is cancelled. */
-function getTripStatus(
-  liveTrip: LiveTrip | null,
-  lastKnown: LastKnownTrip | undefined,
-): TripStatus | null {
+export function getTripStatus({
+  response,
+  lastKnown,
+}: TripLiveData): TripStatus | null {
+  const status = response?.data?.status ?? null;
   if (lastKnown?.isCancelled) {
     return 'cancelled';
   }
-  const isContradicted = liveTrip?.status === 'cancelled' && lastKnown;
-  return isContradicted ? null : (liveTrip?.status ?? null);
+  return lastKnown && status === 'cancelled' ? null : status;
 }
 
 function getTrackedVehicle(

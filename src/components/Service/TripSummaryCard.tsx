@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import {
+  formatSpokenSummary,
+  type TripSummary,
+} from '../../domain/service/tripSummary';
+import { useIsLargeText } from '../../hooks/useFontScale';
+import { useStyleTransition } from '../../hooks/useStyleTransition';
+import type { Theme } from '../../theme/theme';
+import { useThemedStyles } from '../../theme/ThemeContext';
+import { UpdatedAgoText } from '../Live/UpdatedAgoText';
+import { createCardStyles } from '../ui/cardStyles';
+import { DepartureStatusBadge } from '../ui/DepartureStatusBadge';
+import { DotBadge } from '../ui/DotBadge';
+import { PressableSurface } from '../ui/PressableSurface';
+import { ThemedText } from '../ui/ThemedText';
+import { SummaryHeading } from './SummaryHeading';
+import { SummaryCall } from './SummaryCall';
+
+interface Props {
+  summary: TripSummary;
+  onPress?(): void;
+}
+
+export const TripSummaryCard = memo(function TripSummaryCard({
+  summary,
+  onPress,
+}: Props) {
+  const cardStyles = useThemedStyles(createCardStyles);
+  const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const growTransition = useStyleTransition('width');
+  const { badge, countdown, note, progressPercent, updatedAt } = summary;
+  const Container = onPress ? PressableSurface : View;
+  return (
+    <Container
+      accessible
+      role={onPress ? 'button' : 'summary'}
+      aria-label={formatSpokenSummary(summary)}
+      onPress={onPress}
+      style={[cardStyles.summary, styles.card]}
+    >
+      <View style={isLargeText ? styles.stackedHeading : styles.heading}>
+        <SummaryHeading summary={summary} />
+        <View>
+          {badge.kind === 'estimate' ? (
+            <DotBadge label="Estimate" tone="neutral" />
+          ) : (
+            <DepartureStatusBadge punctuality={badge} />
+          )}
+        </View>
+      </View>
+      <SummaryCall summary={summary} layout={isLargeText ? 'stacked' : 'row'} />
+      <View style={styles.track}>
+        <Animated.View
+          style={[
+            styles.fill,
+            growTransition,
+            { width: `${progressPercent}%` },
+          ]}
+        />
+      </View>
+      <View style={styles.footer}>
+        {countdown && (
+          <ThemedText variant="metadata" color="onSummaryMuted">
+            {countdown}
+          </ThemedText>
+        )}
+        {note && (
+          <ThemedText variant="metadata" color="onSummaryMuted">
+            {note}
+          </ThemedText>
+        )}
+        {updatedAt !== null && (
+          <UpdatedAgoText observedAt={updatedAt} color="onSummaryMuted" />
+        )}
+      </View>
+    </Container>
+  );
+});
+
+const PROGRESS_BAR_HEIGHT = 5;
+
+const createStyles = ({ colors, radius, space, typography }: Theme) =>
+  StyleSheet.create({
+    card: { gap: 10 },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    stackedHeading: { gap: space.sm },
+    track: {
+      height: PROGRESS_BAR_HEIGHT,
+      overflow: 'hidden',
+      borderRadius: radius.pill,
+      backgroundColor: colors.summaryTrack,
+    },
+    fill: {
+      height: PROGRESS_BAR_HEIGHT,
+      borderRadius: radius.pill,
+      backgroundColor: colors.accent,
+    },
+    footer: {
+      // Keeps the card's height when the first response adds text.
+      minHeight: typography.metadata.lineHeight,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'space-between',
+      columnGap: space.md,
+    },
+  });

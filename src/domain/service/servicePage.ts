@@ -1,0 +1,80 @@
+import { getItem } from '../getItem';
+import type { ReminderRecords } from '../savedTrips/reminderChanges';
+import { listRolesWithPendingReminder } from '../savedTrips/reminderStatus';
+import { findSavedStopIndexes } from '../savedTrips/savedStops';
+import { isRetentionOver, type SavedTrip } from '../savedTrips/savedTrip';
+import { getServiceSummary } from '../savedTrips/savedTripSummary';
+import type { Instant } from '../time/calendar';
+import type { PassengerStops } from './passengerStops';
+import type { Service } from './service';
+import type { StopMarks } from './stopRow';
+import { listTimelineItems, type TimelineItem } from './timeline';
+import type { TripPosition } from './tripPosition';
+import {
+  getTripProgress,
+  type TrackedVehicle,
+  type TripLiveData,
+} from './tripProgress';
+import type { TripSummary } from './tripSummary';
+
+export interface ServicePageInput {
+  service: Service;
+  live: TripLiveData;
+  savedTrip: SavedTrip | undefined;
+  /** The stops that the navigation parameters name. A saved trip replaces them. */
+  markedStops: PassengerStops;
+  reminderRecords: ReminderRecords;
+}
+
+export interface MapProgress {
+  vehicle: TrackedVehicle | null;
+  /** The vehicle's position along the path; null without a vehicle on the route. */
+  vehiclePosition: TripPosition | null;
+  passedStopCount: number;
+}
+
+/** Holds nothing that changes every second, so an idle page does not re-render. */
+export interface ServicePage {
+  summary: TripSummary;
+  timelineItems: TimelineItem[];
+  mapProgress: MapProgress;
+  passengerStops: PassengerStops;
+  isTripLive: boolean;
+  /** False once the trip is cancelled, completed, or so long over that it would be cleared at once. */
+  canSave: boolean;
+}
+
+export function getServicePage(
+  { service, live, savedTrip, markedStops, reminderRecords }: ServicePageInput,
+  now: Instant,
+): ServicePage {
+  const progress = getTripProgress(service, live, now);
+  const { status, vehicle, position, passedStopCount } = progress;
+  const lastStop = getItem(progress.stopTimes, service.stops.length - 1);
+  const marks: StopMarks = savedTrip
+    ? {
+        stops: findSavedStopIndexes(service.instance, savedTrip),
+        isSaved: true,
+        rolesWithReminder: listRolesWithPendingReminder(
+          savedTrip,
+          reminderRecords,
+          now,
+        ),
+      }
+    : { stops: markedStops, isSaved: false, rolesWithReminder: [] };
+  return {
+    summary: getServiceSummary(service, progress, savedTrip, now),
+    timelineItems: listTimelineItems(service, progress, marks, now),
+    mapProgress: {
+      vehicle,
+      vehiclePosition: vehicle && position,
+      passedStopCount,
+    },
+    passengerStops: marks.stops,
+    isTripLive: status === 'running' && live.isCurrent,
+    canSave:
+      status !== 'cancelled' &&
+      status !== 'completed' &&
+      !isRetentionOver(lastStop.arrival.estimated, now),
+  };
+}

@@ -1,0 +1,58 @@
+import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
+import { isResponseCurrent } from '../domain/live/liveResponse';
+import { isReminderSent } from '../domain/savedTrips/reminderChanges';
+import {
+  needsLiveTimes,
+  planReminders,
+  type PlannedReminder,
+} from '../domain/savedTrips/reminderPlan';
+import type { SavedTrip } from '../domain/savedTrips/savedTrip';
+import { getTripInstanceKey } from '../domain/timetable/tripInstance';
+import { useIsForeground, useIsOnline } from './useDeviceState';
+import { useLastKnownTrips } from './useLastKnownTrips';
+import { useLiveQueries } from './useLiveQueries';
+import { liveTripResource } from './useLiveTrip';
+import { useReminderRecords } from './useSavedTrips';
+import { useStableValue } from './useStableValue';
+import { useOptionalTimetable } from './useTimetable';
+
+/** Plans the reminders of `trips`, and polls those trips whose reminder is near. */
+export function usePlannedReminders(trips: SavedTrip[]): PlannedReminder[] {
+  const { clock, configuration } = usePlatformAdapters();
+  const timetable = useOptionalTimetable();
+  const lastKnownTrips = useLastKnownTrips();
+  const records = useReminderRecords();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const now = clock.getNow();
+
+  const polledTrips = trips.filter(trip =>
+    needsLiveTimes(trip, id => isReminderSent(records[id], now), now),
+  );
+  const { responses } = useLiveQueries(
+    liveTripResource,
+    useStableValue(
+      polledTrips.map(({ tripId, serviceDate }) => ({ tripId, serviceDate })),
+    ),
+    isForeground,
+  );
+
+  return useStableValue(
+    trips.flatMap(trip => {
+      const response = responses[polledTrips.indexOf(trip)];
+      const live = {
+        response,
+        isCurrent: isResponseCurrent(response, now, isOnline),
+        lastKnown: lastKnownTrips[getTripInstanceKey(trip)],
+      };
+      const { timeZone } = configuration;
+      return planReminders(trip, {
+        timetable,
+        timeZone,
+        live,
+        isForeground,
+        now,
+      });
+    }),
+  );
+}
