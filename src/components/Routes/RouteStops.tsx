@@ -42,7 +42,7 @@ export function RouteStops({
   const styles = useThemedStyles(createStyles);
   const paddingBottom = useBottomPadding();
   const timetable = useTimetable();
-  const [view, setView] = useState<'list' | 'map'>('list');
+  const [view, setView] = useState('list');
   const directionStops = useMemo(
     () => listDirectionStops(timetable, routeDirection),
     [routeDirection, timetable],

@@ -1,3 +1,4 @@
+import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import { hasTimePassed } from '../departures/callTiming';
 import type { LiveDepartureState } from '../departures/departureCandidates';
@@ -38,7 +39,7 @@ export function getDirectCoachDay(
 ): DirectCoachDay {
   const coaches = listDirectCoaches(timetable, stops, date, live, now);
   const isToday = date === getLocalDate(now, timetable.timeZone);
-  const lastCoach = coaches.findLast(coach => !coach.isCancelled);
+  const lastCoach = findLast(coaches, coach => !coach.isCancelled);
   const [departed, remaining] = partition(
     coaches,
     coach => isToday && hasTimePassed(coach, now),

@@ -21,7 +21,10 @@ export interface RouteName {
 }
 
 /** Some feeds name a route by its whole itinerary, "A > B > C". The title then has the two ends. */
-export function splitRouteName({ name, code }: Route): RouteName {
+export function splitRouteName({
+  name,
+  code,
+}: Pick<Route, 'name' | 'code'>): RouteName {
   const places = name.split(ITINERARY_SEPARATOR);
   if (places.length === 1) {
     return { title: name || code, via: null };

@@ -1,0 +1,28 @@
+import { formatDaysOfWeek, splitRouteName } from './formatRoute';
+
+test.each([
+  [[1, 2, 3, 4, 5, 6, 7], 'Every day'],
+  [[1, 2, 3, 4, 5, 6], 'Mon–Sat'],
+  [[6, 7], 'Sat, Sun'],
+  [[1, 3, 5], 'Mon, Wed, Fri'],
+  [[], 'No scheduled coaches'],
+])('formats daysOfWeek %j as "%s"', (daysOfWeek, expectedText) => {
+  expect(formatDaysOfWeek(daysOfWeek)).toBe(expectedText);
+});
+
+test('keeps an ordinary route name whole', () => {
+  expect(splitRouteName({ code: '10', name: 'Edinburgh – Dundee' })).toEqual({
+    title: 'Edinburgh – Dundee',
+    via: null,
+  });
+});
+
+test('splits an itinerary into its ends and the places between', () => {
+  expect(
+    splitRouteName({ code: '', name: 'Paris > Limoges > Brive > Toulouse' }),
+  ).toEqual({ title: 'Paris – Toulouse', via: 'via Limoges, Brive' });
+});
+
+test('uses the code as the title of a route without a name', () => {
+  expect(splitRouteName({ code: '10', name: '' }).title).toBe('10');
+});
