@@ -1,0 +1,5 @@
+declare module 'xcode' {
+  export function project(filePath: string): {
+    parseSync(): { hash: { project: { objects: Record<string, object> } } };
+  };
+}
