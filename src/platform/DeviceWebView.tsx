@@ -1,11 +1,10 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../contexts/platformAdapters';
+import { isWebUrl } from '../domain/links/webUrl';
 
 /** The library hands a URL outside this list to the operating system, unchecked. */
 const ALL_ORIGINS = ['*'];
-
-const isWebUrl = (url: string) => /^https?:\/\//i.test(url);
 
 /** Release builds block cleartext. */
 const upgradeToHttps = (url: string) => url.replace(/^http:/i, 'https:');

@@ -6,6 +6,7 @@ import {
   requestMultiple,
   RESULTS,
   type Permission,
+  type PermissionStatus,
 } from 'react-native-permissions';
 import type { LocationPermission } from '../contexts/platformAdapters';
 
@@ -18,8 +19,15 @@ const locationPermissions: Permission[] =
       ]
     : [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE];
 
+/** Android rejects when no activity is attached; that result contains no status. */
+function listStatuses(
+  result: Promise<Record<string, PermissionStatus>>,
+): Promise<PermissionStatus[]> {
+  return result.then(Object.values, () => []);
+}
+
 export async function checkLocationPermission(): Promise<LocationPermission> {
-  const statuses = Object.values(await checkMultiple(locationPermissions));
+  const statuses = await listStatuses(checkMultiple(locationPermissions));
   if (statuses.includes(RESULTS.GRANTED)) {
     return 'granted';
   }
@@ -30,7 +38,7 @@ export async function checkLocationPermission(): Promise<LocationPermission> {
 export async function requestLocationPermission(): Promise<
   'granted' | 'denied'
 > {
-  const statuses = Object.values(await requestMultiple(locationPermissions));
+  const statuses = await listStatuses(requestMultiple(locationPermissions));
   return statuses.includes(RESULTS.GRANTED) ? 'granted' : 'denied';
 }
 
