@@ -65,3 +65,12 @@ test('keeps stored values across a restart', async () => {
 
   expect(app.phone.adapters.stores.userData.getString('key')).toBe('value');
 });
+
+test('keeps the clock across a restart', async () => {
+  const app = await renderApp({ feed, now: '2027-01-15T09:50:00Z' });
+  await app.skipTime(60_000);
+
+  await app.restartApp();
+
+  expect(new Date().toISOString()).toBe('2027-01-15T09:51:00.000Z');
+});

@@ -57,7 +57,10 @@ export function createAppDriver(
     async restartApp({ path }: { path?: string } = {}) {
       await screen.unmountAsync();
       await waitUntilIdle(timers, network);
+      // Clearing the timers also resets the fake clock.
+      const now = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(now);
       await launchApp(path);
     },
   };

@@ -2,6 +2,8 @@ import type { Instant } from '../../src/domain/time/calendar';
 
 const FRAME_MS = 16;
 
+type Timer = NodeJS.Timeout | number;
+
 export interface FakeTimers {
   /** Runs the pending zero-delay timers without moving the clock, and returns their count. */
   runZeroDelayTimers(): number;
@@ -20,9 +22,9 @@ export function installFakeTimers(now: Instant): FakeTimers {
   });
   const { setTimeout: setFakeTimeout, clearTimeout: clearFakeTimeout } =
     globalThis;
-  const zeroDelayCallbacks = new Map<NodeJS.Timeout, () => void>();
+  const zeroDelayCallbacks = new Map<Timer, () => void>();
 
-  function clearTrackedTimeout(timer: NodeJS.Timeout) {
+  function clearTrackedTimeout(timer: Timer) {
     zeroDelayCallbacks.delete(timer);
     clearFakeTimeout(timer);
   }

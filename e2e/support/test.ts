@@ -33,7 +33,7 @@ export const test = baseTest.extend<PreviewOptions & { preview: PreviewPage }>({
     expect(startTime, `now "${now}" is an ISO 8601 instant`).not.toBeNaN();
     const pageErrors: string[] = [];
     page.on('pageerror', error =>
-      pageErrors.push(error.stack ?? error.message),
+      pageErrors.push(error.stack || error.message),
     );
     await page.clock.install();
     const backend = await startBackend({ feed, startTime, isSimulated });

@@ -23,6 +23,11 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/* Without this a browser scrolls when a touch drags the handle. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}
+
 [data-scaled-text] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 const GAP = 32;
 const BACKGROUND = '#8b93a5';
@@ -8,7 +8,7 @@ export async function writeContactSheet(
   rows: string[][],
   outputPath: string,
 ): Promise<void> {
-  const images: sharp.OverlayOptions[] = [];
+  const images: OverlayOptions[] = [];
   let sheetWidth = 0;
   let top = GAP;
   for (const row of rows) {
