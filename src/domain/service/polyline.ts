@@ -63,11 +63,16 @@ export function listPasses(
   target: Coordinates,
   maxOffsetMeters: number,
 ): Projection[] {
-  const searchBounds = getBoundsAround(target, maxOffsetMeters);
+  const { south, west, north, east } = getBoundsAround(target, maxOffsetMeters);
   const lonScale = Math.cos(target.lat * RADIANS_PER_DEGREE);
   const projections: Projection[] = [];
   for (const { startIndex, endIndex, bounds } of line.chunks) {
-    if (hasOverlap(bounds, searchBounds)) {
+    if (
+      bounds.south <= north &&
+      bounds.north >= south &&
+      bounds.west <= east &&
+      bounds.east >= west
+    ) {
       for (let index = startIndex; index < endIndex; index++) {
         const projection = projectOntoSegment(line, index, target, lonScale);
         if (projection.offsetMeters <= maxOffsetMeters) {
@@ -125,15 +130,6 @@ function isContinuationOf(
   );
 }
 
-function hasOverlap(first: Bounds, second: Bounds): boolean {
-  return (
-    first.south <= second.north &&
-    first.north >= second.south &&
-    first.west <= second.east &&
-    first.east >= second.west
-  );
-}
-
 /** Works in a plane centered on `target`; `lonScale` is the cosine of its latitude. */
 function projectOntoSegment(
   { points }: Polyline,
@@ -152,7 +148,7 @@ function projectOntoSegment(
     squaredLength === 0
       ? 1
       : -(startX * deltaX + startY * deltaY) / squaredLength;
-  const fraction = Math.min(1, Math.max(0, ratio));
+  const fraction = ratio < 0 ? 0 : Math.min(ratio, 1);
   const offsetX = startX + fraction * deltaX;
   const offsetY = startY + fraction * deltaY;
   return {

@@ -10,6 +10,8 @@ import {
   type Projection,
 } from './polyline';
 
+/** Nearly every stop is this close to the shape, and a narrow search is three times faster. */
+const USUAL_STOP_OFFSET_METERS = 50;
 /** A stop that is farther than this from the shape is joined by straight lines. */
 const MAX_STOP_OFFSET_METERS = 300;
 /** Costs are comparable with a stop's offset from the shape, in meters. */
@@ -47,9 +49,8 @@ export function createTripPath(
   const shape = createPolyline(shapePoints);
   let matches: StopMatch[] = [];
   for (const stop of stops) {
-    const passes = listPasses(shape, stop, MAX_STOP_OFFSET_METERS);
     const previousMatches = matches;
-    matches = (passes.length > 0 ? passes : [null]).map(pass =>
+    matches = listStopPasses(shape, stop).map(pass =>
       matchStop(shape, stop, pass, previousMatches),
     );
   }
@@ -65,6 +66,17 @@ export function createTripPath(
     getItem(line.cumulativeMeters, index),
   );
   return { line, stopPointIndexes, stopMeters };
+}
+
+/** Returns `[null]` for a stop that is off the shape. */
+function listStopPasses(shape: Polyline, stop: Coordinates) {
+  for (const radius of [USUAL_STOP_OFFSET_METERS, MAX_STOP_OFFSET_METERS]) {
+    const passes = listPasses(shape, stop, radius);
+    if (passes.length > 0) {
+      return passes;
+    }
+  }
+  return [null];
 }
 
 function matchStop(

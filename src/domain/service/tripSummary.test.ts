@@ -1,0 +1,148 @@
+import {
+  buildPrediction,
+  parseFridayTime,
+} from '../../../dev/fixtures/buildLiveData';
+import { buildTrip } from '../../../dev/fixtures/buildRecords';
+import {
+  buildCurrentData,
+  buildLastKnownData,
+  buildService,
+  buildVehicle,
+  NO_LIVE_DATA,
+} from '../../../dev/fixtures/buildService';
+import { T1 } from '../../../dev/fixtures/sampleTrips';
+import { NO_PASSENGER_STOPS, type PassengerStops } from './passengerStops';
+import { getTripProgress, type TripLiveData } from './tripProgress';
+import { formatSpokenSummary, getTripSummary } from './tripSummary';
+
+const service = buildService(T1);
+
+/** At 10:35, halfway from A to B and 5 minutes late. */
+const lateData = buildCurrentData('10:35', {
+  vehicle: buildVehicle('10:35', 52.05),
+  expected: [buildPrediction('B', '11:05'), buildPrediction('C', '12:05')],
+});
+
+function getSummary(
+  live: TripLiveData,
+  time: string,
+  stops: Partial<PassengerStops> = {},
+  trip = service,
+) {
+  const now = parseFridayTime(time);
+  const progress = getTripProgress(trip, live, now);
+  return getTripSummary(
+    trip,
+    progress,
+    { ...NO_PASSENGER_STOPS, ...stops },
+    now,
+  );
+}
+
+describe('a trip that is not saved', () => {
+  test('counts down to the next stop', () => {
+    expect(getSummary(lateData, '10:35')).toMatchObject({
+      startText: 'Starts 10:00 · Running',
+      badge: { kind: 'late', minutes: 5 },
+      targetLabel: 'Next stop',
+      targetName: 'B',
+      clockTime: '11:05',
+      progressPercent: 25,
+      countdown: 'in 30 min · 2 stops to go',
+    });
+  });
+
+  test('counts down to the first departure before the start', () => {
+    expect(getSummary(NO_LIVE_DATA, '09:50')).toMatchObject({
+      targetLabel: 'Leaves from',
+      countdown: 'in 10 min · 2 stops to go',
+    });
+  });
+
+  test('reverts to the scheduled time of the last stop, with the delay as a note', () => {
+    expect(getSummary(buildLastKnownData(5), '10:40')).toMatchObject({
+      badge: { kind: 'scheduledOnly' },
+      targetLabel: 'Last stop',
+      clockTime: '12:00',
+      countdown: null,
+      note: 'Last known: 5 min late at 10:30',
+    });
+  });
+
+  test('has arrived once it is completed', () => {
+    const live = buildCurrentData('12:10', { status: 'completed' });
+    expect(getSummary(live, '12:10')).toMatchObject({
+      countdown: 'Arrived',
+      progressPercent: 100,
+    });
+  });
+
+  test('is spoken as one phrase', () => {
+    expect(formatSpokenSummary(getSummary(lateData, '10:35'))).toBe(
+      'Coach R1, To C, Starts 10:00, Running, Next stop B, 11:05, 5 minutes late, in 30 min, 2 stops to go',
+    );
+  });
+});
+
+describe('a saved trip', () => {
+  test('counts down to the boarding stop until the coach has left it', () => {
+    expect(
+      getSummary(lateData, '10:35', { boarding: 1, alighting: 2 }),
+    ).toMatchObject({
+      targetLabel: 'You board at',
+      countdown: 'in 30 min · 1 stop away',
+    });
+  });
+
+  test('counts down to the destination after the boarding stop', () => {
+    expect(
+      getSummary(lateData, '10:35', { boarding: 0, alighting: 2 }),
+    ).toMatchObject({
+      targetLabel: 'Your stop',
+      clockTime: '12:05',
+      countdown: 'in 1 h 30 min · 2 stops to go',
+    });
+  });
+
+  test('advances by the last known delay, labelled as an estimate', () => {
+    expect(
+      getSummary(buildLastKnownData(5), '11:35', { alighting: 2 }),
+    ).toMatchObject({
+      badge: { kind: 'estimate' },
+      clockTime: '12:05',
+      progressPercent: 75,
+      countdown: 'in 30 min · 1 stop to go',
+    });
+  });
+
+  test('labels the schedule alone as an estimate', () => {
+    expect(getSummary(NO_LIVE_DATA, '11:35', { alighting: 2 }).note).toBe(
+      'Estimate from the timetable',
+    );
+  });
+
+  test('does not claim an arrival that only the estimate supports', () => {
+    expect(getSummary(NO_LIVE_DATA, '12:10', { alighting: 2 }).countdown).toBe(
+      'Should have arrived',
+    );
+  });
+
+  test('has no countdown once it is cancelled', () => {
+    const live = buildCurrentData('10:35', { status: 'cancelled' });
+    expect(getSummary(live, '10:35', { alighting: 2 })).toMatchObject({
+      badge: { kind: 'cancelled' },
+      countdown: null,
+    });
+  });
+
+  test('names the weekday of an arrival more than 48 hours after the start', () => {
+    const trip = buildService(buildTrip({ calls: ['A 10:00', 'B 79:10'] }));
+    expect(
+      getSummary(NO_LIVE_DATA, '10:30', { alighting: 1 }, trip),
+    ).toMatchObject({
+      clockTime: '07:10',
+      relativeDay: 'Monday',
+      countdown: 'in 2 days · 1 stop to go',
+    });
+  });
+});
