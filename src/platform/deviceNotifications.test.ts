@@ -113,7 +113,7 @@ if (Platform.OS === 'android') {
     expect(trigger.alarmManager.type).toBe(SET_EXACT_AND_ALLOW_WHILE_IDLE);
   });
 
-  test('cancels the trigger and leaves a displayed notification', async () => {
+  test('cancels the trigger by its type and leaves a displayed notification', async () => {
     const TRIGGER_ONLY = 2;
     await deviceNotifications.cancelNotification('reminder-1');
     expect(native.cancelAllNotificationsWithIds).toHaveBeenCalledWith(

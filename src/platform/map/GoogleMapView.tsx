@@ -38,7 +38,6 @@ export function GoogleMapView(props: MapViewProps) {
           style={StyleSheet.absoluteFill}
           userInterfaceStyle={colorScheme}
           mapPadding={padding && limitPadding(padding, size)}
-          paddingAdjustmentBehavior="never"
           showsUserLocation={props.showsUserLocation}
           scrollEnabled={isInteractive}
           zoomEnabled={isInteractive}
