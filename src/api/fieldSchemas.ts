@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { mixed, ValidationError, type Schema } from 'yup';
+import { mixed, type Schema } from 'yup';
 import { FeedError } from '../domain/feed/feedError';
 import {
   isLatitude,
@@ -7,7 +7,7 @@ import {
   parseId,
   parseNumber,
 } from '../domain/feed/parseFields';
-import { isIsoDate } from '../domain/time/calendar';
+import { isIsoDate, type Instant } from '../domain/time/calendar';
 import { moment } from '../domain/time/zonedMoment';
 
 // These use `mixed`, because yup's `string` and `number` coerce other JSON
@@ -53,15 +53,24 @@ export const isoDateSchema = mixed(
  */
 export function createTimestampSchema(timeZone: string) {
   return mixed((value): value is number => Number.isFinite(value))
-    .transform(value => {
-      if (value === null) {
-        return null;
-      }
-      return isString(value)
-        ? moment.tz(value, moment.ISO_8601, timeZone).valueOf()
-        : NaN;
-    })
+    .transform(value =>
+      value === null ? null : parseTimestamp(value, timeZone),
+    )
     .required();
+}
+
+/** The form that ECMAScript requires `Date.parse` to read. */
+const TIMESTAMP_WITH_OFFSET =
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{3})?)?(Z|[+-]\d\d:\d\d)$/;
+
+function parseTimestamp(value: unknown, timeZone: string): Instant {
+  if (!isString(value) || !isIsoDateMemoized(value.slice(0, 10))) {
+    return NaN;
+  }
+  // A live response has hundreds of timestamps, too many for moment.
+  return TIMESTAMP_WITH_OFFSET.test(value)
+    ? Date.parse(value)
+    : moment.tz(value, moment.ISO_8601, timeZone).valueOf();
 }
 
 /** Returns `record` as `schema` casts it, or undefined when it is invalid. */
@@ -74,12 +83,10 @@ export function parseRecord<Value>(
       stripUnknown: true,
       disableStackTrace: true,
     });
-  } catch (error) {
-    // yup prints a rejected value, which overflows the stack for deeply nested JSON.
-    if (ValidationError.isError(error) || error instanceof RangeError) {
-      return undefined;
-    }
-    throw error;
+  } catch {
+    // Besides a ValidationError, yup throws a RangeError for deeply nested JSON
+    // and a TypeError for a field named like a member of Object.prototype.
+    return undefined;
   }
 }
 

@@ -1,0 +1,72 @@
+import { object } from 'yup';
+import {
+  createTimestampSchema,
+  idSchema,
+  isoDateSchema,
+  latitudeSchema,
+  parseRecord,
+  textSchema,
+} from './fieldSchemas';
+
+describe('createTimestampSchema', () => {
+  const schema = createTimestampSchema('Europe/Paris');
+
+  it.each([
+    '2027-01-15T10:00:00Z',
+    '2027-01-15T10:00:00.000000Z',
+    '2027-01-15T12:00+02:00',
+    '2027-01-15T05:00:00-0500',
+  ])('applies the offset of %s', text => {
+    expect(parseRecord(schema, text)).toBe(Date.UTC(2027, 0, 15, 10));
+  });
+
+  it.each(['2027-01-15T11:00:00', '2027-01-15 11:00'])(
+    "reads %s in the operator's zone",
+    text => {
+      expect(parseRecord(schema, text)).toBe(Date.UTC(2027, 0, 15, 10));
+    },
+  );
+
+  it.each(['2027-02-30T10:00:00Z', '15/01/2027', '', 1800000000, null])(
+    'rejects %j',
+    value => {
+      expect(parseRecord(schema, value)).toBeUndefined();
+    },
+  );
+});
+
+it('converts a numeric id to a string', () => {
+  expect(parseRecord(idSchema, 42)).toBe('42');
+});
+
+it.each(['', null, true, {}])('rejects %j as an id', value => {
+  expect(parseRecord(idSchema, value)).toBeUndefined();
+});
+
+it.each([undefined, null])('reads %j as empty text', value => {
+  expect(parseRecord(textSchema, value)).toBe('');
+});
+
+it('reads a latitude from a string', () => {
+  expect(parseRecord(latitudeSchema, '52.5')).toBe(52.5);
+});
+
+it.each([90.1, '', '52,5', null, [52]])('rejects %j as a latitude', value => {
+  expect(parseRecord(latitudeSchema, value)).toBeUndefined();
+});
+
+it('rejects a date that does not exist', () => {
+  expect(parseRecord(isoDateSchema, '2027-02-29')).toBeUndefined();
+});
+
+it('rejects a deeply nested value without overflowing the stack', () => {
+  const nested = JSON.parse('['.repeat(100_000) + ']'.repeat(100_000));
+
+  expect(parseRecord(textSchema, nested)).toBeUndefined();
+});
+
+it('rejects a record with a field named "constructor" without throwing', () => {
+  const schema = object({ id: idSchema });
+
+  expect(parseRecord(schema, { id: 'A', constructor: 1 })).toBeUndefined();
+});
