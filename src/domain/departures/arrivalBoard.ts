@@ -18,16 +18,16 @@ import {
 import { getCallFields, getTimingFields, type BoardEntry } from './boardEntry';
 import {
   BOARD_WINDOW_MS,
-  compareDisplayedTimes,
   createCallTiming,
   findLastKnownTrip,
+  getDisplayedTime,
   hasEnteredWindow,
   hasTimePassed,
-  MAX_DELAY_MS,
+  widenRangeByDelays,
   type CallTiming,
 } from './callTiming';
 
-export const MAX_TRACKED_ARRIVAL_COUNT = 12;
+const MAX_TRACKED_ARRIVAL_COUNT = 12;
 
 export interface LiveArrivalState {
   responses: LiveResponse<LiveTrip | null>[];
@@ -44,7 +44,10 @@ export interface ArrivalBoard {
   unconfirmed: BoardEntry[];
 }
 
-type ArrivalCandidate = CallTiming & { call: StopCall };
+interface ArrivalCandidate {
+  call: StopCall;
+  timing: CallTiming;
+}
 
 export function getArrivalBoard(
   timetable: Timetable,
@@ -54,12 +57,12 @@ export function getArrivalBoard(
 ): ArrivalBoard {
   const createEntry = (candidate: ArrivalCandidate): BoardEntry => ({
     ...getCallFields(timetable, candidate.call, 'arrival'),
-    ...getTimingFields(candidate, now, timetable.timeZone),
+    ...getTimingFields(candidate.timing, now, timetable.timeZone),
     isLastCoach: false,
   });
   const [unconfirmed, upcoming] = partition(
     listAwaitedArrivals(timetable, stop, live, now),
-    candidate => hasTimePassed(candidate, now),
+    ({ timing }) => hasTimePassed(timing, now),
   );
   const nextArrival =
     upcoming.length === 0 ? findNextArrival(timetable, stop, live, now) : null;
@@ -83,7 +86,7 @@ export function selectTrackedArrivals(
   const live = { responses: [], isOnline: true, lastKnownTrips };
   const nearestFirst = sortBy(
     listAwaitedArrivals(timetable, stop, live, now),
-    ({ scheduled, lastKnownDelay }) =>
+    ({ timing: { scheduled, lastKnownDelay } }) =>
       Math.abs(scheduled + (lastKnownDelay?.delayMs ?? 0) - now),
   ).map(({ call }) => getTripInstanceId(call));
   const selected = uniqBy(nearestFirst, getTripInstanceKey).slice(
@@ -99,17 +102,19 @@ function listAwaitedArrivals(
   live: LiveArrivalState,
   now: Instant,
 ): ArrivalCandidate[] {
-  const range = { from: now - MAX_DELAY_MS, to: now + MAX_DELAY_MS };
-  return listStopCalls(timetable, stop, 'arrival', range)
+  const range = widenRangeByDelays(
+    { from: now - BOARD_WINDOW_MS, to: now + BOARD_WINDOW_MS },
+    live.lastKnownTrips,
+  );
+  const awaited = listStopCalls(timetable, stop, 'arrival', range)
     .filter(call => !hasArrived(call, live.lastKnownTrips))
     .map(call => createCandidate(call, live, now))
-    .filter(candidate =>
-      hasTimePassed(candidate, now)
-        ? candidate.scheduled >= now - BOARD_WINDOW_MS &&
-          candidate.expected === null
-        : hasEnteredWindow(candidate, now),
-    )
-    .sort(compareDisplayedTimes);
+    .filter(({ timing }) =>
+      hasTimePassed(timing, now)
+        ? timing.scheduled >= now - BOARD_WINDOW_MS && timing.expected === null
+        : hasEnteredWindow(timing, now),
+    );
+  return sortBy(awaited, ({ timing }) => getDisplayedTime(timing));
 }
 
 function findNextArrival(
@@ -152,5 +157,5 @@ function createCandidate(
     isCancelled: lastKnown?.isCancelled ?? false,
     lastKnownDelay: lastKnown?.delay ?? null,
   });
-  return { ...timing, call };
+  return { call, timing };
 }

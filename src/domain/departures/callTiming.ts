@@ -2,6 +2,7 @@ import type { LastKnownDelay, LastKnownTrips } from '../live/lastKnown';
 import { MAX_LIVE_AGE_MS } from '../live/liveResponse';
 import type { Instant } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import type { TimeRange } from '../time/serviceDay';
 import {
   getTripInstanceId,
   getTripInstanceKey,
@@ -9,8 +10,6 @@ import {
 } from '../timetable/tripInstance';
 
 export const BOARD_WINDOW_MS = 3 * HOUR_MS;
-/** No accepted prediction is further than this from its scheduled time. */
-export const MAX_DELAY_MS = 12 * HOUR_MS;
 const GRACE_PERIOD_MS = MINUTE_MS;
 
 /** The schedule and the live data for one departure or arrival. */
@@ -40,14 +39,25 @@ export function findLastKnownTrip(
   return trips[getTripInstanceKey(getTripInstanceId(instance))];
 }
 
+/** Returns the scheduled times that a known delay or the grace period can move into `range`. */
+export function widenRangeByDelays(
+  range: TimeRange,
+  lastKnownTrips: LastKnownTrips,
+  otherDelaysMs: number[] = [],
+): TimeRange {
+  const delaysMs = Object.values(lastKnownTrips)
+    .map(trip => trip.delay?.delayMs ?? 0)
+    .concat(otherDelaysMs);
+  return {
+    from: range.from - GRACE_PERIOD_MS - Math.max(0, ...delaysMs),
+    to: range.to - Math.min(0, ...delaysMs),
+  };
+}
+
 export function getDisplayedTime(
   timing: Pick<CallTiming, 'scheduled' | 'expected'>,
 ): Instant {
   return timing.expected ?? timing.scheduled;
-}
-
-export function compareDisplayedTimes(first: CallTiming, second: CallTiming) {
-  return getDisplayedTime(first) - getDisplayedTime(second);
 }
 
 export function hasEnteredWindow(timing: CallTiming, now: Instant): boolean {

@@ -1,7 +1,10 @@
 import partition from 'lodash/partition';
+import takeWhile from 'lodash/takeWhile';
+import { isStopServed } from '../stops/nearestStops';
 import { getLocalDate, type Instant } from '../time/calendar';
-import { DAY_MS, HOUR_MS } from '../time/durations';
+import { HOUR_MS } from '../time/durations';
 import type { Stop, Timetable } from '../timetable/model';
+import { listStopCalls } from '../timetable/stopCalls';
 import type { BoardEntry } from './boardEntry';
 import {
   BOARD_WINDOW_MS,
@@ -9,18 +12,18 @@ import {
   hasEnteredWindow,
   hasTimePassed,
   isTimeConfirmed,
-  MAX_DELAY_MS,
 } from './callTiming';
 import {
-  listDepartureCandidates,
+  listDueDepartures,
   type DepartureCandidate,
   type LiveDepartureState,
 } from './departureCandidates';
-import { createDepartureEntry, isLastCoachOfDay } from './departureEntry';
+import { createDepartureEntry } from './departureEntry';
+import { isLastCoachOfDay } from './lastCoach';
 import { findNextDeparture } from './nextDeparture';
 
-/** "Last coach" needs the rest of the date on which the window ends, which can last 25 hours. */
-const LOOKAHEAD_MS = BOARD_WINDOW_MS + DAY_MS + HOUR_MS;
+/** The length of the date on which the clocks go back. */
+const LONGEST_DATE_MS = 25 * HOUR_MS;
 
 /** What the board shows when its 3-hour window is empty. */
 export type EmptyWindow =
@@ -37,63 +40,97 @@ export interface DepartureBoard {
   unconfirmed: BoardEntry[];
 }
 
+interface BoardQuery {
+  timetable: Timetable;
+  stop: Stop;
+  live: LiveDepartureState;
+  now: Instant;
+}
+
 export function getDepartureBoard(
   timetable: Timetable,
   stop: Stop,
   live: LiveDepartureState,
   now: Instant,
 ): DepartureBoard {
-  const { timeZone } = timetable;
-  const range = { from: now - MAX_DELAY_MS, to: now + LOOKAHEAD_MS };
+  const query = { timetable, stop, live, now };
+  const range = { from: now - BOARD_WINDOW_MS, to: now + BOARD_WINDOW_MS };
   const [passed, pending] = partition(
-    listDepartureCandidates(timetable, stop, live, range, now),
+    listDueDepartures(timetable, stop, live, range, now),
     candidate => hasTimePassed(candidate, now),
   );
-  const createPendingEntry = (candidate: DepartureCandidate) =>
-    createDepartureEntry(
-      timetable,
-      candidate,
-      now,
-      isLastCoachOfDay(candidate, pending, timeZone),
-    );
-
-  function getEmptyWindow(): EmptyWindow {
-    const today = getLocalDate(now, timeZone);
-    const laterToday = pending.filter(
-      candidate =>
-        getLocalDate(getDisplayedTime(candidate), timeZone) === today,
-    );
-    if (laterToday.length > 0) {
-      // Cancelled coaches before the first running one are listed too.
-      const runningIndex = laterToday.findIndex(
-        ({ isCancelled }) => !isCancelled,
-      );
-      const listed =
-        runningIndex === -1
-          ? laterToday
-          : laterToday.slice(0, runningIndex + 1);
-      return { kind: 'laterToday', entries: listed.map(createPendingEntry) };
-    }
-    if (stop.routeIds.length === 0) {
-      return { kind: 'unserved' };
-    }
-    const nextDeparture = findNextDeparture(timetable, stop, live, now);
-    return nextDeparture === null && today > timetable.lastValidDate
-      ? { kind: 'outOfDate' }
-      : { kind: 'noMoreToday', nextDeparture };
-  }
-
-  const upcoming = pending
-    .filter(candidate => hasEnteredWindow(candidate, now))
-    .map(createPendingEntry);
+  const upcoming = pending.filter(candidate =>
+    hasEnteredWindow(candidate, now),
+  );
   return {
-    upcoming,
-    emptyWindow: upcoming.length === 0 ? getEmptyWindow() : null,
+    upcoming: createPendingEntries(query, upcoming),
+    emptyWindow: upcoming.length === 0 ? getEmptyWindow(query) : null,
     unconfirmed: passed
       .filter(candidate => isUnconfirmed(candidate, now))
       .reverse()
       .map(candidate => createDepartureEntry(timetable, candidate, now)),
   };
+}
+
+function getEmptyWindow(query: BoardQuery): EmptyWindow {
+  const { timetable, stop, live, now } = query;
+  const today = getLocalDate(now, timetable.timeZone);
+  const range = { from: now, to: now + LONGEST_DATE_MS };
+  const laterToday = listDueDepartures(
+    timetable,
+    stop,
+    live,
+    range,
+    now,
+  ).filter(
+    candidate =>
+      !hasTimePassed(candidate, now) &&
+      getLocalDate(getDisplayedTime(candidate), timetable.timeZone) === today,
+  );
+  if (laterToday.length > 0) {
+    // Cancelled coaches before the first running one are listed too.
+    const cancelledCount = takeWhile(
+      laterToday,
+      candidate => candidate.isCancelled,
+    ).length;
+    const listed = laterToday.slice(0, cancelledCount + 1);
+    return { kind: 'laterToday', entries: createPendingEntries(query, listed) };
+  }
+  if (!isStopServed(stop)) {
+    return { kind: 'unserved' };
+  }
+  const nextDeparture = findNextDeparture(timetable, stop, live, now);
+  return nextDeparture === null && today > timetable.lastValidDate
+    ? { kind: 'outOfDate' }
+    : { kind: 'noMoreToday', nextDeparture };
+}
+
+/** Creates the entries of departures that are still to come, with their "Last coach" marks. */
+function createPendingEntries(
+  { timetable, stop, live, now }: BoardQuery,
+  candidates: DepartureCandidate[],
+): BoardEntry[] {
+  if (candidates.length === 0) {
+    return [];
+  }
+  const scheduledTimes = candidates.map(candidate => candidate.scheduled);
+  const laterCalls = listStopCalls(timetable, stop, 'departure', {
+    from: Math.min(...scheduledTimes),
+    to: Math.max(...scheduledTimes) + LONGEST_DATE_MS,
+  });
+  return candidates.map(candidate => {
+    const { call } = candidate;
+    const isLastCoach =
+      call !== null &&
+      !candidate.isCancelled &&
+      isLastCoachOfDay(
+        call,
+        laterCalls,
+        live.lastKnownTrips,
+        timetable.timeZone,
+      );
+    return createDepartureEntry(timetable, candidate, now, isLastCoach);
+  });
 }
 
 function isUnconfirmed(candidate: DepartureCandidate, now: Instant): boolean {

@@ -1,16 +1,18 @@
+import sortBy from 'lodash/sortBy';
 import { findLiveCall } from '../live/findLiveCall';
 import type { LastKnownTrip, LastKnownTrips } from '../live/lastKnown';
 import { isResponseCurrent, type LiveResponse } from '../live/liveResponse';
 import type { LiveDeparture } from '../live/model';
-import { getPlausiblePrediction } from '../live/punctuality';
+import { getDelayMs } from '../live/departureDelay';
 import type { Instant } from '../time/calendar';
 import type { TimeRange } from '../time/serviceDay';
 import type { Stop, Timetable } from '../timetable/model';
 import { listStopCalls, type StopCall } from '../timetable/stopCalls';
 import {
-  compareDisplayedTimes,
   createCallTiming,
   findLastKnownTrip,
+  getDisplayedTime,
+  widenRangeByDelays,
   type CallTiming,
 } from './callTiming';
 
@@ -32,6 +34,22 @@ export type DepartureCandidate = CallTiming & {
   hasLeft: boolean;
 } & ({ call: StopCall } | { call: null; uncached: LiveDeparture });
 
+/** Lists every departure that is due in `range` once delays apply, and may list others near it. */
+export function listDueDepartures(
+  timetable: Timetable,
+  stop: Stop,
+  live: LiveDepartureState,
+  range: TimeRange,
+  now: Instant,
+): DepartureCandidate[] {
+  const scheduledRange = widenRangeByDelays(
+    range,
+    live.lastKnownTrips,
+    live.response?.data.map(departure => getDelayMs(departure) ?? 0),
+  );
+  return listDepartureCandidates(timetable, stop, live, scheduledRange, now);
+}
+
 /** Merges the departures scheduled in `range` with the live data, sorted by displayed time. */
 export function listDepartureCandidates(
   timetable: Timetable,
@@ -40,7 +58,7 @@ export function listDepartureCandidates(
   range: TimeRange,
   now: Instant,
 ): DepartureCandidate[] {
-  const liveDepartures = new Map(
+  const unmatched = new Map(
     live.response?.data
       .filter(
         ({ scheduled }) => scheduled >= range.from && scheduled <= range.to,
@@ -50,27 +68,42 @@ export function listDepartureCandidates(
         departure,
       ]),
   );
-  const uncachedDepartures = new Set(liveDepartures.values());
   const candidates: DepartureCandidate[] = [];
   for (const call of listStopCalls(timetable, stop, 'departure', range)) {
-    const departure = liveDepartures.get(`${call.scheduled}/${call.trip.id}`);
+    const key = `${call.scheduled}/${call.trip.id}`;
     const lastKnown = findLastKnownTrip(live.lastKnownTrips, call);
     const hasLeft = (lastKnown?.reachedStopCount ?? 0) > call.stopIndex + 1;
-    const timing = mergeTiming(call.scheduled, departure, lastKnown, live, now);
-    const lastKnownDelay = hasLeft ? null : timing.lastKnownDelay;
-    candidates.push({ ...timing, lastKnownDelay, hasLeft, call });
-    if (departure) {
-      uncachedDepartures.delete(departure);
-    }
+    const timing = mergeTiming(
+      call.scheduled,
+      unmatched.get(key),
+      lastKnown,
+      live,
+      now,
+    );
+    unmatched.delete(key);
+    // Without a JIT, a spread of `timing` would be the slowest step of this loop.
+    candidates.push({
+      scheduled: timing.scheduled,
+      expected: timing.expected,
+      isCancelled: timing.isCancelled,
+      lastKnownDelay: hasLeft ? null : timing.lastKnownDelay,
+      hasLeft,
+      call,
+    });
   }
-  for (const uncached of uncachedDepartures) {
+  for (const uncached of unmatched.values()) {
     if (!isTerminalCall(timetable, stop, uncached)) {
-      const { scheduled } = uncached;
-      const timing = mergeTiming(scheduled, uncached, undefined, live, now);
+      const timing = mergeTiming(
+        uncached.scheduled,
+        uncached,
+        undefined,
+        live,
+        now,
+      );
       candidates.push({ ...timing, hasLeft: false, call: null, uncached });
     }
   }
-  return candidates.sort(compareDisplayedTimes);
+  return sortBy(candidates, getDisplayedTime);
 }
 
 /** Lists the live departures that show the cached timetable to be out of date. */
@@ -111,14 +144,15 @@ function mergeTiming(
     });
   }
   const { observedAt } = response;
-  const predicted = getPlausiblePrediction(scheduled, departure.expected);
-  const responseDelay =
-    predicted === null ? null : { delayMs: predicted - scheduled, observedAt };
+  const delayMs = getDelayMs(departure);
+  const responseDelay = delayMs === null ? null : { delayMs, observedAt };
+  const hasCurrentPrediction =
+    delayMs !== null && isResponseCurrent(response, now, isOnline);
   const newerRecord =
     lastKnown && lastKnown.observedAt > observedAt ? lastKnown : undefined;
   return createCallTiming({
     scheduled,
-    expected: isResponseCurrent(response, now, isOnline) ? predicted : null,
+    expected: hasCurrentPrediction ? departure.expected : null,
     isCancelled: (newerRecord ?? departure).isCancelled,
     lastKnownDelay:
       newerRecord?.delay ?? responseDelay ?? lastKnown?.delay ?? null,

@@ -9,12 +9,12 @@ import {
   getTripInstanceKey,
   type TripInstance,
 } from '../timetable/tripInstance';
+import { getDelayMs } from './departureDelay';
 import type { TripObservation } from './lastKnown';
 import type { LiveResponse } from './liveResponse';
 import { findLiveCall } from './findLiveCall';
 import { matchPredictions } from './matchPredictions';
 import type { LiveDeparture, LiveTrip } from './model';
-import { getPlausiblePrediction } from './punctuality';
 
 /** Covers the largest accepted delay (12 hours) and the 3 hours of past arrivals. */
 const RETENTION_MS = 15 * HOUR_MS;
@@ -55,12 +55,10 @@ export function listDepartureObservations(
     if (!call) {
       return [];
     }
-    const { scheduled, isCancelled } = departure;
-    const expected = getPlausiblePrediction(scheduled, departure.expected);
     return {
       ...getIdentityFields(call),
-      isCancelled,
-      delayMs: expected === null ? null : expected - scheduled,
+      isCancelled: departure.isCancelled,
+      delayMs: getDelayMs(departure),
       reachedStopCount: null,
       observedAt,
     };
