@@ -1,7 +1,7 @@
 import type { DirectCoachGap } from '../../domain/directCoaches/directCoachDay';
 import type { IsoDate } from '../../domain/time/calendar';
 import { NoCoachesState } from '../Days/NoCoachesState';
-import { OutOfDateState } from '../StopDetail/OutOfDateState';
+import { OutOfDateState } from '../Timetable/OutOfDateState';
 import { EmptyState } from '../ui/EmptyState';
 
 interface Props {

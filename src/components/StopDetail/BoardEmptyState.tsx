@@ -1,14 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { formatDistance } from '../../domain/stops/formatDistance';
+import { UNSERVED_STOP_TEXT } from '../../domain/stops/formatSpokenStop';
 import { findNearestServedStop } from '../../domain/stops/nearestStops';
 import type { Stop } from '../../domain/timetable/model';
 import { useTimetable } from '../../hooks/useTimetable';
+import { OutOfDateState } from '../Timetable/OutOfDateState';
 import { CardRow } from '../ui/CardRow';
 import { EmptyState } from '../ui/EmptyState';
 import { IconCircle } from '../ui/IconCircle';
 import type { EmptyReason } from './boardItems';
-import { OutOfDateState } from './OutOfDateState';
 
 interface Props {
   reason: EmptyReason;
@@ -59,7 +60,7 @@ function UnservedStopState({ stop }: Pick<Props, 'stop'>) {
     <>
       <EmptyState
         icon="bus-stop-uncovered"
-        title="No scheduled coaches"
+        title={UNSERVED_STOP_TEXT}
         description="No coach calls at this stop in the current timetable."
       />
       {nearest && (

@@ -62,7 +62,7 @@ const createStyles = ({
       paddingHorizontal: space.md,
       paddingVertical: 6,
       borderRadius: radius.pill,
-      backgroundColor: colors.surface,
+      backgroundColor: colors.trackSelected,
       boxShadow: raisedShadow,
     },
   });

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
+import { isStopServed } from '../../domain/stops/nearestStops';
 import type { Stop } from '../../domain/timetable/model';
 import type { CallKind } from '../../domain/timetable/stopCalls';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -37,7 +38,7 @@ export function StopBoard({ stop }: Props) {
   const paddingBottom = useBottomPadding();
   const [selectedKind, setSelectedKind] = useState<CallKind>('departure');
   const [isEarlierExpanded, setIsEarlierExpanded] = useState(false);
-  const isServed = stop.routeIds.length > 0;
+  const isServed = isStopServed(stop);
   const kind = isServed ? selectedKind : 'departure';
   const { items, observedAt, isLoading, banner, refresh } = useStopBoard(
     stop,

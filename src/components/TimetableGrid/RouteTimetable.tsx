@@ -16,7 +16,7 @@ import { useThemedStyles } from '../../theme/ThemeContext';
 import { DayPicker } from '../Days/DayPicker';
 import { NoCoachesState } from '../Days/NoCoachesState';
 import { DirectionHeading } from '../Routes/DirectionHeading';
-import { OutOfDateState } from '../StopDetail/OutOfDateState';
+import { OutOfDateState } from '../Timetable/OutOfDateState';
 import { EarlierServiceBanners } from './EarlierServiceBanners';
 import { GridBody } from './GridBody';
 import { GridHeader } from './GridHeader';
