@@ -7,10 +7,12 @@ import { GoogleMapMarker } from './GoogleMapMarker';
 
 const IMAGE = 7;
 
+const createMarker = (props: Partial<MapMarkerProps>) => (
+  <GoogleMapMarker label="A" coordinates={{ lat: 56, lon: -3 }} {...props} />
+);
+
 function renderMarker(props: Partial<MapMarkerProps>) {
-  render(
-    <GoogleMapMarker label="A" coordinates={{ lat: 56, lon: -3 }} {...props} />,
-  );
+  render(createMarker(props));
   return screen.UNSAFE_getByType(Marker).props;
 }
 
@@ -45,4 +47,11 @@ test('keeps a press from bubbling to the map', () => {
   screen.getByLabelText('A').props.onPress({ stopPropagation });
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(stopPropagation).toHaveBeenCalledTimes(1);
+});
+
+test('recreates the marker when its zIndex changes', () => {
+  renderMarker({ image: IMAGE, zIndex: 1 });
+  const firstMarker = screen.UNSAFE_getByType(Marker).instance;
+  screen.rerender(createMarker({ image: IMAGE, zIndex: 2 }));
+  expect(screen.UNSAFE_getByType(Marker).instance === firstMarker).toBe(false);
 });

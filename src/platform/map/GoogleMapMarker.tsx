@@ -20,6 +20,8 @@ export function GoogleMapMarker({
   const hasView = image === undefined;
   return (
     <Marker
+      // Android reads `zIndex` only when it creates the marker.
+      key={zIndex}
       {...bitmapProps}
       accessibilityLabel={label}
       coordinate={toLatLng(coordinates)}
