@@ -27,7 +27,6 @@ export function useLeafletInstance(
     }
     let map: L.Map | undefined;
     const observer = new ResizeObserver(() => {
-      // A covered screen has no size; the camera stays as it is.
       if (container.clientWidth === 0 || container.clientHeight === 0) {
         return;
       }

@@ -23,6 +23,15 @@ body > div[style*='safe-area-inset-top'] {
   padding-bottom: var(--inset-bottom) !important;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. With React Navigation's
+ * `display: none`, its list would measure empty rows and mount all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Without this a browser scrolls when a touch drags the handle. */
 [data-testid='drag-handle'] {
   touch-action: none;

@@ -54,7 +54,10 @@ export function TripSection({ state, sendCommand }: FeedControlProps) {
   const tripOptions: Record<string, string | null> = {
     'All trips': null,
     ...Object.fromEntries(
-      state.activeTrips.map(trip => [trip.label, trip.tripId]),
+      state.activeTrips.map(trip => [
+        `${trip.label} (${trip.tripId})`,
+        trip.tripId,
+      ]),
     ),
   };
   const switches =
