@@ -1,9 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useEffect, useReducer, useRef } from 'react';
+import { useEffect, useReducer } from 'react';
 import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
 import type { Instant } from '../domain/time/calendar';
 import { SECOND_MS } from '../domain/time/durations';
 import { useIsScreenActive } from './useDeviceState';
+import { useStableValue } from './useStableValue';
 
 /**
  * Returns `select(now)`, evaluated on each render and every second while the
@@ -16,14 +17,9 @@ export function useClockSelector<Result>(
   const { clock } = usePlatformAdapters();
   const isScreenActive = useIsScreenActive();
   const [, requestRender] = useReducer((count: number) => count + 1, 0);
-  const previousResult = useRef<Result>(undefined);
-  const result = replaceEqualDeep(
-    previousResult.current,
-    select(clock.getNow()),
-  );
+  const result = useStableValue(select(clock.getNow()));
 
   useEffect(() => {
-    previousResult.current = result;
     if (!isScreenActive) {
       return;
     }

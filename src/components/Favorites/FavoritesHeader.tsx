@@ -3,19 +3,22 @@ import type { FavoriteItem } from '../../domain/favorites/favoriteItems';
 import { MAX_FAVORITE_COUNT } from '../../domain/favorites/favorites';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { SavedTripsSection } from '../SavedTrips/SavedTripsSection';
 import { SectionLabel } from '../ui/SectionLabel';
 import { ThemedText } from '../ui/ThemedText';
 import { FavoritesBanner } from './FavoritesBanner';
 
 interface Props {
   items: FavoriteItem[];
+  isEditing: boolean;
 }
 
-export function FavoritesHeader({ items }: Props) {
+export function FavoritesHeader({ items, isEditing }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
     <>
       <FavoritesBanner items={items} />
+      <SavedTripsSection isEditing={isEditing} style={styles.trips} />
       <SectionLabel
         title="Stops"
         trailing={
@@ -32,5 +35,6 @@ export function FavoritesHeader({ items }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
+    trips: { marginBottom: space.gutter },
     label: { marginBottom: space.sm },
   });

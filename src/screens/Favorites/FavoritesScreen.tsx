@@ -10,6 +10,7 @@ import { HeaderTextButton } from '../../components/ui/HeaderTextButton';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { listFavoriteItems } from '../../domain/favorites/favoriteItems';
 import { useFavorites } from '../../hooks/useFavorites';
+import { useSavedTripCount } from '../../hooks/useSavedTrips';
 import {
   LoadedTimetableContext,
   useOptionalTimetable,
@@ -24,9 +25,10 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
     () => listFavoriteItems(favorites, timetable),
     [favorites, timetable],
   );
-  const hasStops = items.length > 0;
+  const savedTripCount = useSavedTripCount();
+  const hasContent = items.length > 0 || savedTripCount > 0;
   const [isEditing, setIsEditing] = useState(false);
-  if (isEditing && !hasStops) {
+  if (isEditing && !hasContent) {
     setIsEditing(false);
   }
   const openStop = useCallback(
@@ -48,7 +50,7 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
     <ScreenLayout
       title="Favorites"
       action={
-        hasStops && (
+        hasContent && (
           <HeaderTextButton
             label={isEditing ? 'Done' : 'Edit'}
             onPress={() => setIsEditing(!isEditing)}
@@ -56,12 +58,12 @@ export function FavoritesScreen({ navigation }: TabScreenProps<'Favorites'>) {
         )
       }
     >
-      {hasStops ? (
+      {hasContent ? (
         <LoadedTimetableContext value={timetable}>
           <FavoriteList
             items={items}
             isEditing={isEditing}
-            header={<FavoritesHeader items={items} />}
+            header={<FavoritesHeader items={items} isEditing={isEditing} />}
             emptyState={<EmptyState {...emptyState} />}
             onStopPress={openStop}
           />
