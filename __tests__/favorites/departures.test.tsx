@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+import { buildFeed } from '../../dev/fixtures/buildFeed';
+import { buildTrip } from '../../dev/fixtures/buildRecords';
+import { T1 } from '../../dev/fixtures/sampleTrips';
+import { trackRenders } from '../../dev/testing/trackRenders';
+import { getButton, renderFavorites } from './renderFavorites';
+
+const DAY_MS = 86_400_000;
+
+const countDepartureRequests = app =>
+  app.server.requests.filter(({ resource }) => resource === 'departures')
+    .length;
+
+const buildFeedWithX = (name = 'X') =>
+  buildFeed({
+    stops: [{ id: 'X', name }],
+    trips: [T1, buildTrip({ id: 'T2', calls: ['X 10:00', 'C 11:00'] })],
+  });
+
+async function refreshTimetable(app, feed) {
+  app.server.setFeed(feed);
+  await app.skipTime(DAY_MS + 1000);
+  await app.restartApp({ path: 'favorites' });
+}
+
+test('shows the live next departure of a favorite', async () => {
+  await renderFavorites(['B'], {
+    prepare: ({ server }) =>
+      server.setTripSwitches('T1', { delaySeconds: 300 }),
+  });
+  expect(
+    getButton(
+      'B, Route R1 to C, scheduled 11:00, expected 11:05, 5 minutes late',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('skips a cancelled trip as the next departure', async () => {
+  await renderFavorites(['B'], {
+    prepare: ({ server }) =>
+      server.setTripSwitches('T1', { isCancelled: true }),
+  });
+  expect(
+    getButton(/^B, Route R1 to C, Tomorrow, scheduled 11:00/),
+  ).toBeOnTheScreen();
+});
+
+test('shows scheduled times and the banner when offline', async () => {
+  const app = await renderFavorites(['B']);
+  await app.updatePhone({ isOnline: false });
+  await app.restartApp({ path: 'favorites' });
+  expect(screen.getByText('Offline – scheduled times')).toBeOnTheScreen();
+  expect(screen.getByText('11:00')).toBeOnTheScreen();
+});
+
+test('lists favorites by name when no timetable is cached', async () => {
+  await renderFavorites(['B'], { phone: { isOnline: false } });
+  expect(
+    getButton('B, Times appear once the timetable is downloaded'),
+  ).toBeOnTheScreen();
+});
+
+test('clears the one error banner on Retry', async () => {
+  const app = await renderFavorites(['A', 'B'], {
+    prepare: ({ server }) =>
+      server.setSwitches({ departures: { errorStatus: 500 } }),
+  });
+  expect(screen.getByText("Couldn't load live times")).toBeOnTheScreen();
+  app.server.resetSwitches();
+  await app.press(getButton('Retry'));
+  expect(screen.queryByText("Couldn't load live times")).toBeNull();
+});
+
+test('marks only the favorite that the refreshed feed lacks', async () => {
+  const app = await renderFavorites(['A', 'X'], { feed: buildFeedWithX() });
+  await refreshTimetable(app, buildFeed({ trips: [T1] }));
+  expect(getButton(/^A, Route R1 to C/)).toBeOnTheScreen();
+  expect(getButton('X, Stop no longer served')).toBeOnTheScreen();
+});
+
+test('keeps the last known name of a removed stop', async () => {
+  const app = await renderFavorites(['X'], { feed: buildFeedWithX('Cross') });
+  await refreshTimetable(app, buildFeed({ trips: [T1] }));
+  expect(getButton('Cross, Stop no longer served')).toBeOnTheScreen();
+});
+
+test('recovers a favorite whose stop returns to the feed', async () => {
+  const app = await renderFavorites(['X']);
+  await refreshTimetable(app, buildFeedWithX());
+  expect(getButton(/^X, Route R1 to C/)).toBeOnTheScreen();
+});
+
+test('removes a stop that is no longer served through its button', async () => {
+  const app = await renderFavorites(['X']);
+  await app.press(getButton('Remove'));
+  expect(screen.getByText('Star a stop to keep it here')).toBeOnTheScreen();
+});
+
+test('has at most 4 requests in flight', async () => {
+  const stopIds = times(10, index => `S${index}`);
+  const calls = [...stopIds, 'End'].map(
+    (id, index) => `${id} ${10 + index}:00`,
+  );
+  const app = await renderFavorites(stopIds, {
+    feed: buildFeed({ trips: [buildTrip({ calls })] }),
+    prepare: ({ server }) =>
+      server.setSwitches({ departures: { isHanging: true } }),
+  });
+  expect(countDepartureRequests(app)).toBe(4);
+});
+
+test('requests each stop once per 30 seconds', async () => {
+  const app = await renderFavorites(['A', 'B']);
+  await app.advanceTime(61_000);
+  expect(countDepartureRequests(app)).toBe(6);
+});
+
+test('sends no request while another tab is visible', async () => {
+  const app = await renderFavorites(['A']);
+  await app.press(screen.getByRole('tab', { name: 'More' }));
+  await app.advanceTime(120_000);
+  expect(countDepartureRequests(app)).toBe(1);
+});
+
+test('re-renders no row for a poll with unchanged data', async () => {
+  const app = await renderFavorites(['A', 'B']);
+  const renders = trackRenders('FavoriteSummary');
+  await app.advanceTime(31_000);
+  expect(renders.countRendered()).toBe(0);
+});

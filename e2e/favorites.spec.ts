@@ -1,0 +1,67 @@
+import type { Locator, Page } from '@playwright/test';
+import { starStops } from './support/starStops';
+import { expect, test } from './support/test';
+
+const STEP_COUNT = 12;
+
+/** Presses the center of `element`, moves by the offset in steps, and releases. */
+async function panElement(
+  page: Page,
+  element: Locator,
+  offset: { x: number; y: number },
+) {
+  const box = await element.boundingBox();
+  const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [start]);
+  await page.waitForTimeout(200);
+  for (let step = 1; step <= STEP_COUNT; step++) {
+    const fraction = step / STEP_COUNT;
+    await sendTouch('touchMove', [
+      { x: start.x + offset.x * fraction, y: start.y + offset.y * fraction },
+    ]);
+    await page.waitForTimeout(20);
+  }
+  await sendTouch('touchEnd', []);
+}
+
+const getRows = (page: Page) => page.getByRole('button', { name: /, Route / });
+
+test.use({ hasTouch: true });
+
+test.beforeEach(async ({ preview, page }) => {
+  await starStops(preview, ['EDB', 'FER', 'PER']);
+  await preview.open('favorites');
+  await expect(getRows(page)).toHaveCount(3);
+});
+
+test('removes a favorite with a swipe, and restores it with Undo', async ({
+  page,
+}) => {
+  await panElement(page, getRows(page).nth(1), { x: -160, y: 0 });
+  await expect(getRows(page)).toHaveText([/^Edinburgh/, /^Perth/]);
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(getRows(page)).toHaveText([
+    /^Edinburgh/,
+    /^Ferrytoll/,
+    /^Perth/,
+  ]);
+});
+
+test('keeps a dragged order after a restart', async ({ preview, page }) => {
+  const expectedOrder = [/^Ferrytoll/, /^Perth/, /^Edinburgh/];
+  await panElement(page, page.getByTestId('drag-handle').first(), {
+    x: 0,
+    y: 220,
+  });
+  await expect(getRows(page)).toHaveText(expectedOrder);
+  await preview.restartApp();
+  await expect(getRows(page)).toHaveText(expectedOrder);
+});
+
+test('opens a stop from its row', async ({ page }) => {
+  await getRows(page).nth(1).click();
+  await expect(page.getByRole('heading', { name: 'Ferrytoll' })).toBeVisible();
+});
