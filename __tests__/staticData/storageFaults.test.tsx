@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+import {
+  getDepartureTime,
+  NEW_FEED,
+  openStopA,
+  readStore,
+  restartAtStopA,
+  resumeAfter,
+  STALE_AGE_MS,
+  takeStaticRequests,
+} from './staticDataApp';
+
+/** Stops, routes, trip ids, one schedule, one shape and the manifest. */
+const SET_COUNT = 6;
+/** The old generation has the same values, without the manifest. */
+const REMOVAL_COUNT = 5;
+const SCHEDULE_KEY = 'generation/1/schedule/R1';
+
+async function openWithChangedFeed() {
+  const app = await openStopA();
+  app.server.setFeed(NEW_FEED);
+  return app;
+}
+
+describe('interrupted refresh', () => {
+  it.each(times(SET_COUNT + REMOVAL_COUNT))(
+    'leaves one whole timetable when the process stops after %i writes',
+    async writeCount => {
+      const app = await openWithChangedFeed();
+      const userData = readStore(app, 'userData');
+      app.phone.storage.interruptWritesAfter(writeCount);
+      await resumeAfter(app, STALE_AGE_MS);
+      await app.updatePhone({ isOnline: false });
+      app.phone.storage.restoreWrites();
+
+      await restartAtStopA(app);
+
+      expect(getDepartureTime()).toBe(
+        writeCount < SET_COUNT ? '10:00' : '10:15',
+      );
+      expect(Object.keys(readStore(app, 'timetable'))).toHaveLength(SET_COUNT);
+      expect(readStore(app, 'userData')).toEqual(userData);
+    },
+  );
+});
+
+describe('full disk', () => {
+  it('keeps the old timetable and frees the partial new one', async () => {
+    const app = await openWithChangedFeed();
+    const timetableValues = readStore(app, 'timetable');
+    app.phone.storage.failWritesAfter(3);
+
+    await resumeAfter(app, STALE_AGE_MS);
+
+    expect(getDepartureTime()).toBe('10:00');
+    expect(readStore(app, 'timetable')).toEqual(timetableValues);
+  });
+
+  it('completes the refresh once space is free', async () => {
+    const app = await openWithChangedFeed();
+    app.phone.storage.failWritesAfter(3);
+    await resumeAfter(app, STALE_AGE_MS);
+    app.phone.storage.restoreWrites();
+
+    await resumeAfter(app, 0);
+
+    expect(getDepartureTime()).toBe('10:15');
+  });
+});
+
+describe('unreadable value', () => {
+  async function openWithStoredText(key: string, text: string) {
+    const app = await openStopA();
+    app.phone.storage.stores.timetable.set(key, text);
+    takeStaticRequests(app);
+    return app;
+  }
+
+  describe.each([
+    ['truncated', '{"version":1,"da'],
+    ['of another structure', '{"version":1,"data":[null]}'],
+    ['of a newer version', '{"version":2,"data":[]}'],
+  ])('%s', (_, text) => {
+    it.each([
+      ['manifest', 'stops/A'],
+      ['generation/1/stops', 'stops/A'],
+      ['generation/1/routes', 'stops/A'],
+      [SCHEDULE_KEY, 'stops/A'],
+      ['generation/1/tripIds', 'trips/T1/2027-01-15'],
+      ['generation/1/shape/0/R1', 'trips/T1/2027-01-15'],
+    ])('downloads everything again for %s', async (key, path) => {
+      const app = await openWithStoredText(key, text);
+      const userData = readStore(app, 'userData');
+
+      await app.restartApp({ path });
+
+      expect(takeStaticRequests(app)).toEqual([
+        'routes 200',
+        'stops 200',
+        'trips 200',
+      ]);
+      expect(screen.getAllByText('10:00').length).toBeGreaterThan(0);
+      expect(readStore(app, 'userData')).toEqual(userData);
+    });
+  });
+
+  it('asks for a connection instead of claiming that no coach runs', async () => {
+    const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
+    await app.updatePhone({ isOnline: false });
+
+    await restartAtStopA(app);
+
+    expect(screen.getByText('Connect to get the timetable')).toBeOnTheScreen();
+    expect(screen.queryByText('No more departures today')).toBeNull();
+  });
+
+  it('recovers when a 304 arrives for a cache that has proved unreadable', async () => {
+    const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
+    app.server.setSwitches({ trips: { latencyMs: 1000 } });
+    await app.skipTime(STALE_AGE_MS);
+
+    await restartAtStopA(app);
+    await app.advanceTime(2000);
+
+    expect(takeStaticRequests(app)).toContain('trips 304');
+    expect(getDepartureTime()).toBe('10:00');
+  });
+
+  it('stops downloading when every write is corrupted', async () => {
+    const app = await openStopA({
+      prepare({ phone }) {
+        const store = phone.storage.stores.timetable;
+        const { set } = store;
+        store.set = (key, text) =>
+          set(key, key.includes('schedule') ? '' : text);
+      },
+    });
+
+    expect(takeStaticRequests(app)).toHaveLength(6);
+    expect(screen.getByText("Couldn't save the timetable")).toBeOnTheScreen();
+  });
+});
