@@ -83,6 +83,7 @@ export function TripColumns({
       initialNumToRender={visibleCount + 1}
       maxToRenderPerBatch={2}
       windowSize={3}
+      snapToInterval={width}
       onScroll={onScroll}
       scrollEventThrottle={1}
     />
