@@ -220,6 +220,14 @@ describe('stop card', () => {
     return app;
   }
 
+  function layOutCard(app: RenderedApp, height = 140) {
+    return app.perform(() =>
+      fireEvent(screen.getByTestId('mapPanel'), 'layout', {
+        nativeEvent: { layout: { height } },
+      }),
+    );
+  }
+
   test('shows the name and the live next departure', async () => {
     const app = await openMap(DENIED);
     app.server.setTripSwitches('T1', { delaySeconds: 300 });
@@ -255,14 +263,30 @@ describe('stop card', () => {
     expect(screen.queryByRole('button', { name: AYR_CARD })).toBeNull();
   });
 
+  test('centers its stop in the area above it', async () => {
+    const app = await openCard();
+
+    await layOutCard(app);
+
+    expectCameraCenter({ lat: 52, lon: -1 });
+  });
+
+  test('a poll does not move the camera', async () => {
+    const app = await openCard();
+    await layOutCard(app);
+    await showAround(app, 53, 0);
+    app.server.setSwitches({ departures: { errorStatus: 500 } });
+
+    await app.advanceTime(30_000);
+    await layOutCard(app, 200);
+
+    expectCameraCenter({ lat: 53, lon: 0 });
+  });
+
   test("pads the map by its height, which keeps the map's logo visible", async () => {
     const app = await openCard();
 
-    await app.perform(() =>
-      fireEvent(screen.getByTestId('mapPanel'), 'layout', {
-        nativeEvent: { layout: { height: 140 } },
-      }),
-    );
+    await layOutCard(app, 140);
 
     expect(getMapProps().padding?.bottom).toBe(140);
   });

@@ -25,11 +25,10 @@ export function NetworkMap() {
   const location = useUserLocation();
   const camera = useNetworkCamera(getUserCoordinates(location));
   const [viewport, setViewport] = useState(camera.initialBounds);
-  const [panelHeight, setPanelHeight] = useState(0);
   // A user who browses the map without a position is not reminded of it.
   const [isBrowsing, setIsBrowsing] = useState(false);
-  const { selectedStops, selectStop, openCluster, clearSelection } =
-    useMapSelection(viewport, camera.moveCamera);
+  const selection = useMapSelection(viewport, camera.moveCamera);
+  const { selectedStops, selectStop, clearSelection } = selection;
   const hasSelection = selectedStops.length > 0;
   const groups = useMemo(
     () => listStopMarkers(timetable.stops, viewport, width),
@@ -59,7 +58,12 @@ export function NetworkMap() {
         <ThemedMap
           ref={camera.mapRef}
           initialBounds={camera.initialBounds}
-          padding={{ top, left, right, bottom: hasSelection ? panelHeight : 0 }}
+          padding={{
+            top,
+            left,
+            right,
+            bottom: hasSelection ? selection.panelHeight : 0,
+          }}
           onViewportChange={setViewport}
           onPress={clearSelection}
         >
@@ -67,7 +71,7 @@ export function NetworkMap() {
             groups={groups}
             selectedStop={selectedStops[0]}
             onStopPress={selectStop}
-            onClusterPress={openCluster}
+            onClusterPress={selection.openCluster}
             onSelectedStopPress={clearSelection}
           />
         </ThemedMap>
@@ -94,7 +98,7 @@ export function NetworkMap() {
           )
         }
         onRecenter={recenterMap}
-        onPanelHeightChange={setPanelHeight}
+        onPanelHeightChange={selection.setPanelHeight}
       />
     </View>
   );

@@ -1,9 +1,8 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { Bounds } from '../../domain/geo/coordinates';
-import { getItem } from '../../domain/getItem';
 import {
-  getCameraAboveCard,
   getClusterCamera,
+  getPannedCamera,
 } from '../../domain/map/networkCamera';
 import type { Stop } from '../../domain/timetable/model';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
@@ -19,30 +18,28 @@ export function useMapSelection(
 ) {
   const timetable = useTimetable();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [panelHeight, setPanelHeight] = useState(0);
   const selectedStops = selectedIds.flatMap(id => timetable.findStop(id) ?? []);
-  // A ref keeps the callbacks stable, so a pan re-renders no pin.
-  const viewportRef = useRef(viewport);
+  const isPanelMeasured = panelHeight > 0;
+
+  const centerSelection = useEffectEvent(() => {
+    if (selectedStops[0]) {
+      moveCamera(getPannedCamera(viewport, selectedStops[0]));
+    }
+  });
+  // Once per selection, after the map is padded, so the panel never hides the pin.
   useEffect(() => {
-    viewportRef.current = viewport;
-  }, [viewport]);
+    if (isPanelMeasured) {
+      centerSelection();
+    }
+  }, [isPanelMeasured, selectedIds]);
 
-  const clearSelection = useCallback(() => setSelectedIds([]), []);
+  const clearSelection = useCallback(() => {
+    setSelectedIds([]);
+    setPanelHeight(0);
+  }, []);
 
-  const selectStops = useCallback(
-    (stops: Stop[]) => {
-      setSelectedIds(stops.map(stop => stop.id));
-      const camera = getCameraAboveCard(viewportRef.current, getItem(stops, 0));
-      if (camera) {
-        moveCamera(camera);
-      }
-    },
-    [moveCamera],
-  );
-
-  const selectStop = useCallback(
-    (stop: Stop) => selectStops([stop]),
-    [selectStops],
-  );
+  const selectStop = useCallback((stop: Stop) => setSelectedIds([stop.id]), []);
 
   const openCluster = useCallback(
     (stops: Stop[]) => {
@@ -51,13 +48,20 @@ export function useMapSelection(
         clearSelection();
         moveCamera(camera);
       } else {
-        selectStops(stops);
+        setSelectedIds(stops.map(stop => stop.id));
       }
     },
-    [clearSelection, moveCamera, selectStops],
+    [clearSelection, moveCamera],
   );
 
   useAndroidBack(selectedStops.length > 0, clearSelection);
 
-  return { selectedStops, selectStop, openCluster, clearSelection };
+  return {
+    selectedStops,
+    panelHeight,
+    setPanelHeight,
+    selectStop,
+    openCluster,
+    clearSelection,
+  };
 }

@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native';
 import {
   getUserCoordinates,
   type UserLocation,
@@ -14,9 +13,9 @@ import {
   type StopListItem,
 } from '../../domain/stops/stopList';
 import type { Stop } from '../../domain/timetable/model';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { KeyboardSpacer } from '../ui/KeyboardSpacer';
 import { SectionLabel } from '../ui/SectionLabel';
 import { StopRow } from './StopRow';
 
@@ -98,13 +97,6 @@ function getItemKey(item: StopListItem, index: number): string {
 
 function getItemType(item: StopListItem): string {
   return isStopItem(item) ? 'stop' : 'letter';
-}
-
-/** The window keeps its height under the keyboard, so the last rows need room to scroll above it. */
-function KeyboardSpacer() {
-  const keyboardHeight = useKeyboardState(state => state.height);
-  const bottomPadding = useBottomPadding();
-  return <View style={{ height: keyboardHeight + bottomPadding }} />;
 }
 
 const createStyles = ({ space }: Theme) =>

@@ -16,9 +16,7 @@ const MAX_USER_RADIUS_METERS = 50_000;
 const USER_RADIUS_MARGIN = 1.2;
 
 /** Stops within this distance of each other would separate only at a zoom that shows no street. */
-const SAME_POSITION_METERS = 40;
-
-const OVERLAY_HEIGHT_RATIO = 0.4;
+const SAME_POSITION_METERS = 50;
 
 function listCorners(bounds: Bounds): [Coordinates, Coordinates] {
   return [
@@ -59,19 +57,15 @@ export function getClusterCamera(stops: readonly Stop[]): Bounds | null {
     : null;
 }
 
-/**
- * Returns a camera at the same zoom that lifts `stop` to the middle, when it
- * is so low in `viewport` that its card would cover it; else null.
- */
-export function getCameraAboveCard(
-  viewport: Bounds,
-  stop: Stop,
-): Bounds | null {
-  const { south, west, north, east } = viewport;
-  if (stop.lat > south + (north - south) * OVERLAY_HEIGHT_RATIO) {
-    return null;
-  }
-  // The bounds are flat, so their width alone determines the zoom.
-  const latDelta = (north - south) / 100;
-  return { south: stop.lat - latDelta, west, north: stop.lat + latDelta, east };
+/** Returns the camera that centers `target` at the zoom of `viewport`. */
+export function getPannedCamera(viewport: Bounds, target: Coordinates): Bounds {
+  const lonDelta = (viewport.east - viewport.west) / 2;
+  // The bounds are flat, so their width determines the zoom under any bottom padding.
+  const latDelta = lonDelta / 100;
+  return {
+    south: target.lat - latDelta,
+    west: target.lon - lonDelta,
+    north: target.lat + latDelta,
+    east: target.lon + lonDelta,
+  };
 }

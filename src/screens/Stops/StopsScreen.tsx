@@ -6,6 +6,7 @@ import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useStopOrder } from '../../hooks/useStopOrder';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -17,13 +18,14 @@ const ORDER_SEGMENTS = [
 
 export function StopsScreen() {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const { order, selectOrder } = useStopOrder();
   return (
     <ScreenLayout title="Stops">
       <View style={styles.controls}>
         <SearchField
-          label="Search stop name or code"
+          label={isLargeText ? 'Search stops' : 'Search stop name or code'}
           value={query}
           onChangeText={setQuery}
         />
