@@ -2,6 +2,7 @@ import type { ObservableValue } from '../../src/contexts/platformAdapters';
 
 export interface ObservableState<State> extends ObservableValue<State> {
   update(changes: Partial<State>): void;
+  getListenerCount(): number;
 }
 
 export function createObservableState<State extends object>(
@@ -11,6 +12,7 @@ export function createObservableState<State extends object>(
   const listeners = new Set<() => void>();
   return {
     getValue: () => state,
+    getListenerCount: () => listeners.size,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

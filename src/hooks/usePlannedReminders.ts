@@ -12,18 +12,23 @@ import { useIsForeground, useIsOnline } from './useDeviceState';
 import { useLastKnownTrips } from './useLastKnownTrips';
 import { useLiveQueries } from './useLiveQueries';
 import { liveTripResource } from './useLiveTrip';
+import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderRecords } from './useSavedTrips';
 import { useStableValue } from './useStableValue';
 import { useOptionalTimetable } from './useTimetable';
 
-/** Plans the reminders of `trips`, and polls those trips whose reminder is near. */
-export function usePlannedReminders(trips: SavedTrip[]): PlannedReminder[] {
+/** Plans the reminders that the phone can deliver, and polls those trips whose reminder is near. */
+export function usePlannedReminders(
+  savedTrips: SavedTrip[],
+): PlannedReminder[] {
   const { clock, configuration } = usePlatformAdapters();
   const timetable = useOptionalTimetable();
   const lastKnownTrips = useLastKnownTrips();
   const records = useReminderRecords();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  const { permission } = useNotificationPermission();
+  const trips = permission === 'granted' ? savedTrips : [];
   const now = clock.getNow();
 
   const polledTrips = trips.filter(trip =>

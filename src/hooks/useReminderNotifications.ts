@@ -28,12 +28,13 @@ export function useReminderNotifications(
   const [runSerially] = useState(() => pLimit(1));
 
   useEffect(() => {
+    // The plan is empty until the first check, which must not cancel anything.
     if (permission === undefined) {
       return;
     }
-    const deliverable = permission === 'granted' ? plannedReminders : [];
+
     runSerially(() =>
-      reconcileNotifications(deliverable, notifications, records, clock),
+      reconcileNotifications(plannedReminders, notifications, records, clock),
     ).catch(onError);
   }, [
     clock,

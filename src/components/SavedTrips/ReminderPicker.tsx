@@ -52,6 +52,9 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
     permission === 'granted' ? reminder?.leadMinutes : undefined;
 
   async function chooseLead(leadMinutes: number) {
+    if (leadMinutes === selectedLead && record) {
+      return;
+    }
     if (permission !== 'granted') {
       await requestNotificationPermission();
     }
@@ -82,14 +85,16 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
             isDisabled={
               minutes !== selectedLead && !availableLeads.includes(minutes)
             }
-            onPress={() => minutes !== selectedLead && chooseLead(minutes)}
+            onPress={() => chooseLead(minutes)}
           />
         ))}
       </View>
       {reminder && <ReminderPermissionBanner />}
-      {recordText && (
+      {selectedLead !== undefined && (
         <View accessible aria-live="polite">
-          <ThemedText variant="labelStrong">{recordText}</ThemedText>
+          <ThemedText variant="labelStrong">
+            {recordText ?? 'Reminder not set yet'}
+          </ThemedText>
           <ThemedText variant="metadata" color="textMuted">
             A late coach can catch up, so the reminder follows a delay only
             while Waypost is open and has live times.

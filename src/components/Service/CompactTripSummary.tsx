@@ -2,14 +2,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   formatSpokenSummary,
+  formatSummaryStatus,
   type TripSummary,
 } from '../../domain/service/tripSummary';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { createCardStyles } from '../ui/cardStyles';
 import { ModalSheet } from '../ui/ModalSheet';
 import { PressableSurface } from '../ui/PressableSurface';
 import { ThemedIcon } from '../ui/ThemedIcon';
+import { ThemedText } from '../ui/ThemedText';
 import { SummaryCall } from './SummaryCall';
 import { SummaryHeading } from './SummaryHeading';
 import { TripSummaryCard } from './TripSummaryCard';
@@ -36,6 +39,14 @@ export function CompactTripSummary({ summary }: Props) {
           <ThemedIcon name="arrow-expand" size={16} color="onSummaryMuted" />
         </View>
         <SummaryCall summary={summary} layout="compact" />
+        <ThemedText
+          variant="metadata"
+          color="onSummaryMuted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={1}
+        >
+          {formatSummaryStatus(summary)}
+        </ThemedText>
       </PressableSurface>
       {isExpanded && (
         <ModalSheet title="Summary" onClose={() => setIsExpanded(false)}>

@@ -108,17 +108,14 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
           items={page.timelineItems}
           routeId={service.instance.route.id}
           isLoading={live.isLoading}
-          hint={
-            canSave
-              ? 'Tap a stop to save your trip or set a reminder.'
-              : 'Tap a stop for its details.'
-          }
+          hint={getListHint(canSave, savedTrip !== undefined)}
           onStopPress={openSheet}
         />
       ) : (
         <ServiceMap
           service={service}
           progress={page.mapProgress}
+          passengerStops={passengerStops}
           onStopPress={openSheet}
         />
       )}
@@ -138,4 +135,13 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
       )}
     </ScreenLayout>
   );
+}
+
+function getListHint(canSave: boolean, isSaved: boolean): string {
+  if (!canSave) {
+    return 'Tap a stop for its details.';
+  }
+  return isSaved
+    ? 'Tap a stop to change your trip or its reminder.'
+    : 'Tap a stop to save your trip or set a reminder.';
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapViewHandle } from '../../contexts/mapAdapter';
 import { getCameraBounds } from '../../domain/map/cameraBounds';
+import type { PassengerStops } from '../../domain/service/passengerStops';
 import type { Service } from '../../domain/service/service';
 import type { MapProgress } from '../../domain/service/servicePage';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -18,19 +19,25 @@ import { VehicleTrail } from './VehicleTrail';
 interface Props {
   service: Service;
   progress: MapProgress;
+  passengerStops: PassengerStops;
   onStopPress(stopIndex: number): void;
 }
 
 const VEHICLE_VIEW_RADIUS_METERS = 2000;
 
-export function ServiceMap({ service, progress, onStopPress }: Props) {
+export function ServiceMap({
+  service,
+  progress,
+  passengerStops,
+  onStopPress,
+}: Props) {
   const styles = useThemedStyles(createStyles);
   const mapRef = useRef<MapViewHandle>(null);
   const isAnimated = !useReducedMotion();
   const { bottom } = useSafeAreaInsets();
   const buttonBottom = useBottomPadding();
   const { path, instance } = service;
-  const { vehicle, vehiclePosition, passedStopCount } = progress;
+  const { vehicle, vehiclePosition } = progress;
   const routeBounds = useMemo(() => getCameraBounds(path.line.points), [path]);
 
   function moveCamera() {
@@ -49,7 +56,9 @@ export function ServiceMap({ service, progress, onStopPress }: Props) {
       >
         <ServiceRouteLayer
           service={service}
-          passedStopCount={passedStopCount}
+          passedStopCount={progress.passedStopCount}
+          reachedStopIndex={progress.reachedStopIndex}
+          passengerStops={passengerStops}
           onStopPress={onStopPress}
         />
         {vehiclePosition !== null && (

@@ -1,27 +1,35 @@
 import { memo } from 'react';
 import { getItem } from '../../domain/getItem';
+import {
+  findStopRole,
+  type PassengerStops,
+} from '../../domain/service/passengerStops';
 import type { Service } from '../../domain/service/service';
 import { RouteLine } from '../Map/RouteLine';
 import { RouteStopMarker } from '../Map/RouteStopMarker';
+import { StopMarker } from '../Map/StopMarker';
 
 interface Props {
   service: Service;
   passedStopCount: number;
+  reachedStopIndex: number;
+  passengerStops: PassengerStops;
   onStopPress(stopIndex: number): void;
 }
 
-/** The route line and the stops. They redraw when a stop is passed, not when the vehicle moves. */
-export const ServiceRouteLayer = memo(function ServiceRouteLayer({
+/** The route line and the stops. They redraw at each stop, not when the vehicle moves between stops. */
+export const ServiceRouteLayer = memo(ServiceRouteLayerContent);
+
+function ServiceRouteLayerContent({
   service: { instance, path, stops },
   passedStopCount,
+  reachedStopIndex,
+  passengerStops,
   onStopPress,
 }: Props) {
   const routeId = instance.route.id;
   const { points } = path.line;
-  const splitIndex = getItem(
-    path.stopPointIndexes,
-    Math.max(0, passedStopCount - 1),
-  );
+  const splitIndex = getItem(path.stopPointIndexes, reachedStopIndex);
   return (
     <>
       <RouteLine
@@ -30,16 +38,28 @@ export const ServiceRouteLayer = memo(function ServiceRouteLayer({
         isPassed
       />
       <RouteLine points={points.slice(splitIndex)} routeId={routeId} />
-      {stops.map((stop, stopIndex) => (
-        <RouteStopMarker
-          key={getItem(instance.pattern.sequences, stopIndex)}
-          stop={stop}
-          routeId={routeId}
-          isTerminus={stopIndex === 0 || stopIndex === stops.length - 1}
-          isPassed={stopIndex < passedStopCount}
-          onPress={() => onStopPress(stopIndex)}
-        />
-      ))}
+      {stops.map((stop, stopIndex) => {
+        const key = getItem(instance.pattern.sequences, stopIndex);
+        const isPassed = stopIndex < passedStopCount;
+        const onPress = () => onStopPress(stopIndex);
+        return findStopRole(passengerStops, stopIndex) && !isPassed ? (
+          <StopMarker
+            key={key}
+            stop={stop}
+            variant="selected"
+            onPress={onPress}
+          />
+        ) : (
+          <RouteStopMarker
+            key={key}
+            stop={stop}
+            routeId={routeId}
+            isTerminus={stopIndex === 0 || stopIndex === stops.length - 1}
+            isPassed={isPassed}
+            onPress={onPress}
+          />
+        );
+      })}
     </>
   );
-});
+}

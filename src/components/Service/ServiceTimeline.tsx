@@ -23,6 +23,9 @@ interface Props {
   onStopPress(stopIndex: number): void;
 }
 
+/** Leaves a little of the list above the opening row, for context. */
+const OPENING_VIEW_POSITION = 0.3;
+
 export function ServiceTimeline({
   items,
   routeId,
@@ -42,6 +45,7 @@ export function ServiceTimeline({
       isScrollPending.current = isLoading;
       listRef.current?.scrollToIndex({
         index: findOpeningIndex(items),
+        viewPosition: OPENING_VIEW_POSITION,
         animated: false,
       });
     }

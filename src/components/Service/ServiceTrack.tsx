@@ -44,7 +44,7 @@ export function ServiceTrack({
           <VehicleGraphic
             routeId={routeId}
             isStale={vehicle.isStale}
-            heading={null}
+
             size={TIMELINE_TRACK_WIDTH + 8}
           />
         </View>

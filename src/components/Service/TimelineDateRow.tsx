@@ -13,10 +13,9 @@ interface Props {
   routeId: string;
 }
 
-export const TimelineDateRow = memo(function TimelineDateRow({
-  item,
-  routeId,
-}: Props) {
+export const TimelineDateRow = memo(TimelineDateRowContent);
+
+function TimelineDateRowContent({ item, routeId }: Props) {
   const styles = useThemedStyles(createStyles);
   const track = (
     <ServiceTrack
@@ -33,7 +32,7 @@ export const TimelineDateRow = memo(function TimelineDateRow({
       />
     </TimelineRowLayout>
   );
-});
+}
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -43,7 +43,7 @@ const createStyles = ({ space, touchTarget }: Theme) =>
       gap: space.xs,
       paddingHorizontal: space.gutter,
     },
-    largeTextRow: { paddingLeft: space.sm },
+    largeTextRow: { gap: space.sm, paddingLeft: space.sm },
     timeColumn: { alignItems: 'flex-end', paddingVertical: 6 },
     timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
     content: { flex: 1, paddingVertical: space.sm },

@@ -15,11 +15,9 @@ interface Props {
   onPress(stopIndex: number): void;
 }
 
-export const TimelineStopRow = memo(function TimelineStopRow({
-  item,
-  routeId,
-  onPress,
-}: Props) {
+export const TimelineStopRow = memo(TimelineStopRowContent);
+
+function TimelineStopRowContent({ item, routeId, onPress }: Props) {
   const styles = useThemedStyles(createStyles);
   const { isPassed, isCancelled, isNext, mark, vehicle } = item;
   const color = isPassed || isCancelled ? 'textMuted' : 'textPrimary';
@@ -83,7 +81,7 @@ export const TimelineStopRow = memo(function TimelineStopRow({
       </TimelineRowLayout>
     </PressableSurface>
   );
-});
+}
 
 function getDotVariant(item: StopItem) {
   if (item.isPassed || item.isCancelled) {

@@ -10,10 +10,9 @@ interface Props {
   routeId: string;
 }
 
-export const TimelineVehicleRow = memo(function TimelineVehicleRow({
-  item,
-  routeId,
-}: Props) {
+export const TimelineVehicleRow = memo(TimelineVehicleRowContent);
+
+function TimelineVehicleRowContent({ item, routeId }: Props) {
   const track = (
     <ServiceTrack
       routeId={routeId}
@@ -31,4 +30,4 @@ export const TimelineVehicleRow = memo(function TimelineVehicleRow({
       </TimelineRowLayout>
     </View>
   );
-});
+}

@@ -23,10 +23,9 @@ interface Props {
   onPress?(): void;
 }
 
-export const TripSummaryCard = memo(function TripSummaryCard({
-  summary,
-  onPress,
-}: Props) {
+export const TripSummaryCard = memo(TripSummaryCardContent);
+
+function TripSummaryCardContent({ summary, onPress }: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
@@ -78,7 +77,7 @@ export const TripSummaryCard = memo(function TripSummaryCard({
       </View>
     </Container>
   );
-});
+}
 
 const PROGRESS_BAR_HEIGHT = 5;
 

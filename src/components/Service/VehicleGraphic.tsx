@@ -6,34 +6,19 @@ import { useTheme } from '../../theme/ThemeContext';
 interface Props {
   routeId: string;
   isStale: boolean;
-  /** Degrees clockwise from north; null draws no arrow. */
-  heading: number | null;
+
   size: number;
 }
 
-/** The coach symbol. Only the arrow turns, so the coach stays upright. */
-export const VehicleGraphic = memo(function VehicleGraphic({
-  routeId,
-  isStale,
-  heading,
-  size,
-}: Props) {
-  const { colors } = useTheme();
-  const fill = isStale ? colors.staleVehicle : getRouteColor(routeId).fill;
-  const outline = colors.onRoute;
+const VIEW_BOX = '-30 -30 60 60';
+
+export const VehicleGraphic = memo(VehicleGraphicContent);
+
+function VehicleGraphicContent({ routeId, isStale, size }: Props) {
+  const { fill, outline } = useVehicleColors(routeId, isStale);
   return (
-    <Svg width={size} height={size} viewBox="-30 -30 60 60">
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
       <Circle r={25} fill={fill} fillOpacity={0.18} />
-      {heading !== null && (
-        <Path
-          d="M0 -28 L8 -15 L-8 -15 Z"
-          transform={`rotate(${heading})`}
-          fill={fill}
-          stroke={outline}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
-      )}
       <Circle
         testID="vehicle-body"
         r={17}
@@ -53,4 +38,30 @@ export const VehicleGraphic = memo(function VehicleGraphic({
       </G>
     </Svg>
   );
-});
+}
+
+/** An arrow that points up from the edge of a `VehicleGraphic` of the same size. */
+export const HeadingGraphic = memo(HeadingGraphicContent);
+
+function HeadingGraphicContent({ routeId, isStale, size }: Props) {
+  const { fill, outline } = useVehicleColors(routeId, isStale);
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Path
+        d="M0 -28 L8 -15 L-8 -15 Z"
+        fill={fill}
+        stroke={outline}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+function useVehicleColors(routeId: string, isStale: boolean) {
+  const { colors } = useTheme();
+  return {
+    fill: isStale ? colors.staleVehicle : getRouteColor(routeId).fill,
+    outline: colors.onRoute,
+  };
+}

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import { formatLastSeen } from '../../domain/service/formatService';
@@ -5,9 +6,10 @@ import type { TrackedVehicle } from '../../domain/service/tripProgress';
 import { useInterpolatedCoordinates } from '../../hooks/useInterpolatedCoordinates';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { MARKER_Z_INDEXES } from '../Map/markerZIndexes';
 import { ThemedText } from '../ui/ThemedText';
-import { VehicleGraphic } from './VehicleGraphic';
+import { HeadingGraphic, VehicleGraphic } from './VehicleGraphic';
 
 interface Props {
   vehicle: TrackedVehicle;
@@ -15,10 +17,13 @@ interface Props {
 }
 
 const GRAPHIC_SIZE = 60;
-const STALE_WIDTH = 136;
-const STALE_HEIGHT = 88;
-const STALE_ANCHOR = { x: 0.5, y: GRAPHIC_SIZE / 2 / STALE_HEIGHT };
+const LABELED_WIDTH = 190;
+const LABELED_ANCHOR = { x: GRAPHIC_SIZE / 2 / LABELED_WIDTH, y: 0.5 };
 
+/**
+ * The arrow is a marker of its own, so that the map turns it while the coach and its
+ * label stay upright. Android snapshots a marker's view, so a new look needs a new key.
+ */
 export function VehicleMarker({ vehicle, routeId }: Props) {
   const { MapMarker, configuration } = usePlatformAdapters();
   const styles = useThemedStyles(createStyles);
@@ -26,44 +31,59 @@ export function VehicleMarker({ vehicle, routeId }: Props) {
   const { isStale, heading, recordedAt } = vehicle;
   const lastSeen =
     isStale && formatLastSeen(recordedAt, configuration.timeZone);
+  const graphicProps = { routeId, isStale, size: GRAPHIC_SIZE };
   return (
-    <MapMarker
-      // Android shows a snapshot of the view, and takes a new one only for a new marker.
-      key={`${lastSeen} ${heading}`}
-      label="Coach"
-      coordinates={coordinates}
-      anchor={lastSeen ? STALE_ANCHOR : undefined}
-      zIndex={MARKER_Z_INDEXES.vehicle}
-    >
-      <View collapsable={false} style={lastSeen ? styles.stale : styles.live}>
-        <VehicleGraphic
-          routeId={routeId}
-          isStale={isStale}
-          heading={heading}
-          size={GRAPHIC_SIZE}
-        />
-        {lastSeen && (
-          <View style={styles.label}>
-            <ThemedText
-              variant="badge"
-              color="onRoute"
-              maxFontSizeMultiplier={1.2}
-            >
-              {lastSeen}
-            </ThemedText>
+    <Fragment key={lastSeen || 'current'}>
+      {heading !== null && (
+        <MapMarker
+          label="Coach heading"
+          coordinates={coordinates}
+          rotation={heading}
+          zIndex={MARKER_Z_INDEXES.vehicle}
+        >
+          <View collapsable={false} style={styles.graphic}>
+            <HeadingGraphic {...graphicProps} />
           </View>
-        )}
-      </View>
-    </MapMarker>
+        </MapMarker>
+      )}
+      <MapMarker
+        label="Coach"
+        coordinates={coordinates}
+        anchor={lastSeen ? LABELED_ANCHOR : undefined}
+        zIndex={MARKER_Z_INDEXES.vehicle + 1}
+      >
+        <View
+          collapsable={false}
+          style={[styles.graphic, isStale && styles.labeled]}
+        >
+          <VehicleGraphic {...graphicProps} />
+          {lastSeen && (
+            <View style={styles.label}>
+              <ThemedText
+                variant="badge"
+                color="onRoute"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {lastSeen}
+              </ThemedText>
+            </View>
+          )}
+        </View>
+      </MapMarker>
+    </Fragment>
   );
 }
 
 const createStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
-    live: { width: GRAPHIC_SIZE, height: GRAPHIC_SIZE },
-    stale: { width: STALE_WIDTH, height: STALE_HEIGHT, alignItems: 'center' },
+    graphic: { width: GRAPHIC_SIZE, height: GRAPHIC_SIZE },
+    labeled: {
+      width: LABELED_WIDTH,
+      flexDirection: 'row',
+      alignItems: 'center',
+    },
     label: {
-      paddingHorizontal: 10,
+      paddingHorizontal: space.sm,
       paddingVertical: space.xs,
       borderRadius: radius.pill,
       backgroundColor: colors.staleVehicle,

@@ -14,10 +14,9 @@ interface Props {
 }
 
 /** Covers the route line in grey from the last passed stop to the vehicle, so that the line itself need not redraw. */
-export const VehicleTrail = memo(function VehicleTrail({
-  path,
-  position,
-}: Props) {
+export const VehicleTrail = memo(VehicleTrailContent);
+
+function VehicleTrailContent({ path, position }: Props) {
   const { MapLine } = usePlatformAdapters();
   const { colors } = useTheme();
   const points = listPointsSinceLastStop(path, position);
@@ -32,4 +31,4 @@ export const VehicleTrail = memo(function VehicleTrail({
       zIndex={2}
     />
   );
-});
+}

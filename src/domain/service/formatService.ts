@@ -33,14 +33,18 @@ export function formatTripStart(
   );
 }
 
-/** Returns "due now", "in 44 min", "in 3 h 20 min" or "in 5 days". */
-export function formatTimeUntil(instant: Instant, now: Instant): string {
+/** Returns "in 44 min", "in 3 h 20 min" or "in 5 days"; `dueText` within the last minute. */
+export function formatTimeUntil(
+  instant: Instant,
+  now: Instant,
+  dueText = 'due now',
+): string {
   const dayCount = Math.floor((instant - now) / DAY_MS);
   if (dayCount >= 2) {
     return `in ${formatCount(dayCount, 'day')}`;
   }
   const minutes = getMinutesUntil(instant, now);
-  return minutes === 0 ? 'due now' : `in ${formatDuration(minutes)}`;
+  return minutes === 0 ? dueText : `in ${formatDuration(minutes)}`;
 }
 
 /** Returns a sentence's subject: "Coach 10", or "The CityLink Express coach" for a long code. */

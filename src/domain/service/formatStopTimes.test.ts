@@ -14,9 +14,9 @@ const predictions = [
 
 test.each([
   [0, 'Leaves 10:00'],
-  [1, 'Arrives 11:05 (scheduled 11:00) · Leaves 11:15'],
+  [1, 'Arrives 11:05 (scheduled 11:00)\nLeaves 11:15'],
   [2, 'Arrives 12:00'],
-])('formats stop index %d as "%s"', (stopIndex, text) => {
+])('formats stop index %d as %j', (stopIndex, text) => {
   const stopTimes = listStopTimes(instance, predictions, 0);
   expect(formatStopTimes(stopTimes, stopIndex, 'Europe/London')).toBe(text);
 });

@@ -1,9 +1,9 @@
 import { getItem } from '../getItem';
-import { joinMetadata } from '../text/joinText';
+
 import { formatClockTime } from '../time/formatTime';
 import type { CallTimes, StopTimes } from './stopTimes';
 
-/** Returns "Arrives 10:25 (scheduled 10:20) · Leaves 10:40 (scheduled 10:35)". */
+/** Returns "Arrives 10:25 (scheduled 10:20)", and on a second line a departure that differs. */
 export function formatStopTimes(
   stopTimes: StopTimes[],
   stopIndex: number,
@@ -17,10 +17,9 @@ export function formatStopTimes(
   }
   const hasOwnDeparture =
     stopIndex < stopTimes.length - 1 && departureText !== arrivalText;
-  return joinMetadata(
-    `Arrives ${arrivalText}`,
-    hasOwnDeparture && `Leaves ${departureText}`,
-  );
+  return hasOwnDeparture
+    ? `Arrives ${arrivalText}\nLeaves ${departureText}`
+    : `Arrives ${arrivalText}`;
 }
 
 function formatCallTimes(call: CallTimes, timeZone: string): string {

@@ -31,6 +31,8 @@ export interface MapProgress {
   /** The vehicle's position along the path; null without a vehicle on the route. */
   vehiclePosition: TripPosition | null;
   passedStopCount: number;
+  /** The last stop that the coach has reached, which it may not have left yet. */
+  reachedStopIndex: number;
 }
 
 /** Holds nothing that changes every second, so an idle page does not re-render. */
@@ -69,6 +71,10 @@ export function getServicePage(
       vehicle,
       vehiclePosition: vehicle && position,
       passedStopCount,
+      reachedStopIndex: Math.max(
+        passedStopCount - 1,
+        Math.floor(position ?? 0),
+      ),
     },
     passengerStops: marks.stops,
     isTripLive: status === 'running' && live.isCurrent,

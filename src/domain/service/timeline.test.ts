@@ -113,15 +113,15 @@ test('inserts a date divider at midnight', () => {
   ]);
 });
 
-test('opens one row above the vehicle', () => {
+test('opens at the vehicle', () => {
   expect(
     findOpeningIndex(listItems(buildService(T1), buildVehicleData(52.15))),
-  ).toBe(1);
+  ).toBe(2);
 });
 
-test("opens one row above the passenger's stop without a vehicle", () => {
+test("opens at the passenger's stop without a vehicle", () => {
   const stops = { boarding: 3, alighting: 4 };
   expect(
     findOpeningIndex(listItems(buildService(L1), NO_LIVE_DATA, stops)),
-  ).toBe(2);
+  ).toBe(3);
 });

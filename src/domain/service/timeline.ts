@@ -130,6 +130,5 @@ export function findOpeningIndex(items: TimelineItem[]): number {
     item => item.kind === 'vehicle' || (item.kind === 'stop' && item.vehicle),
   );
   const markIndex = items.findIndex(item => item.kind === 'stop' && item.mark);
-  // The item before it stays visible, for context.
-  return Math.max(0, (vehicleIndex === -1 ? markIndex : vehicleIndex) - 1);
+  return Math.max(0, vehicleIndex === -1 ? markIndex : vehicleIndex);
 }

@@ -69,6 +69,19 @@ describe('a trip that is not saved', () => {
     });
   });
 
+  test('counts down to the departure while the coach is at a stop', () => {
+    const trip = buildService(
+      buildTrip({ calls: ['A 10:00', 'B 11:00/11:15', 'C 12:00'] }),
+    );
+    const live = buildCurrentData('11:05', {
+      vehicle: buildVehicle('11:05', 52.1),
+    });
+    expect(getSummary(live, '11:05', {}, trip)).toMatchObject({
+      targetLabel: 'Now at',
+      countdown: 'leaves in 10 min · 1 stop to go',
+    });
+  });
+
   test('has arrived once it is completed', () => {
     const live = buildCurrentData('12:10', { status: 'completed' });
     expect(getSummary(live, '12:10')).toMatchObject({

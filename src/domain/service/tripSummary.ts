@@ -1,6 +1,10 @@
+import upperFirst from 'lodash/upperFirst';
 import { getItem } from '../getItem';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
-import { formatSpokenPunctuality } from '../live/formatPunctuality';
+import {
+  formatPunctualityPhrase,
+  formatSpokenPunctuality,
+} from '../live/formatPunctuality';
 import type { Punctuality } from '../live/punctuality';
 import { formatCount } from '../text/formatCount';
 import { joinMetadata, joinSpokenParts } from '../text/joinText';
@@ -129,9 +133,25 @@ function formatTargetCountdown(
   }
   const suffix = kind === 'boarding' ? 'away' : 'to go';
   return joinMetadata(
-    formatTimeUntil(time, now),
+    kind === 'current'
+      ? `leaves ${formatTimeUntil(time, now, 'now')}`
+      : formatTimeUntil(time, now),
     stopCount > 0 && `${formatCount(stopCount, 'stop')} ${suffix}`,
   );
+}
+
+/** Returns one line for the badge, the countdown and the note: "5 min late · in 18 min · 2 stops to go". */
+export function formatSummaryStatus({
+  badge,
+  countdown,
+  note,
+}: TripSummary): string {
+  if (note && !countdown) {
+    return note;
+  }
+  const phrase =
+    badge.kind === 'estimate' ? 'estimate' : formatPunctualityPhrase(badge);
+  return joinMetadata(upperFirst(phrase), countdown);
 }
 
 /** Returns the whole card as one phrase. It omits the age, which changes every second. */
