@@ -2,6 +2,7 @@ import type { Ride } from '../../domain/directCoaches/directCoachResult';
 import {
   getReturnStops,
   type StopPair,
+  type StopPairIds,
 } from '../../domain/directCoaches/reachableStops';
 import { useTimetable } from '../../hooks/useTimetable';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,9 +11,7 @@ import { ScreenScrollView } from '../ui/ScreenScrollView';
 import { DirectCoachList } from './DirectCoachList';
 import { StopPairCard } from './StopPairCard';
 
-interface Props {
-  fromStopId: string | undefined;
-  toStopId: string | undefined;
+interface Props extends StopPairIds {
   onChooseStop(field: keyof StopPair): void;
   onChangeStops(stops: StopPair): void;
   onRidePress(ride: Ride): void;

@@ -17,7 +17,7 @@ export function RideTimes({ result }: Props) {
   const isLargeText = useIsLargeText();
   const isCancelled = result.punctuality.kind === 'cancelled';
   const timeProps = {
-    variant: 'departureTime',
+    variant: isLargeText ? 'header' : 'departureTime',
     color: isCancelled ? 'textMuted' : 'textPrimary',
     style: isCancelled && styles.struckThrough,
   } as const;

@@ -1,6 +1,11 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { listReachableStops } from '../../domain/directCoaches/reachableStops';
+import {
+  applyStopChoice,
+  listReachableStops,
+  type StopPair,
+  type StopPairIds,
+} from '../../domain/directCoaches/reachableStops';
 import { isStopServed } from '../../domain/stops/nearestStops';
 import type { Stop } from '../../domain/timetable/model';
 import { useTimetable } from '../../hooks/useTimetable';
@@ -10,24 +15,35 @@ import { StopList } from '../Stops/StopList';
 import { EmptyState } from '../ui/EmptyState';
 import { ThemedText } from '../ui/ThemedText';
 
-interface Props {
-  /** Limits the list to the stops that a coach from it reaches. */
-  from: Stop | undefined;
+interface Props extends StopPairIds {
+  field: keyof StopPair;
   query: string;
-  onStopPress(stop: Stop): void;
+  onChoose(stopIds: StopPairIds): void;
   onClearQuery(): void;
   onChooseFromStop(): void;
 }
 
+/** Lists every served stop for From, and the stops that a coach reaches from it for To. */
 export function StopChoiceList({
-  from,
+  field,
+  fromStopId,
+  toStopId,
   query,
-  onStopPress,
+  onChoose,
   onClearQuery,
   onChooseFromStop,
 }: Props) {
   const styles = useThemedStyles(createStyles);
   const timetable = useTimetable();
+  const from =
+    field === 'to' && fromStopId ? timetable.findStop(fromStopId) : undefined;
+  const chooseStop = useCallback(
+    (stop: Stop) =>
+      onChoose(
+        applyStopChoice(timetable, { fromStopId, toStopId }, field, stop),
+      ),
+    [field, fromStopId, onChoose, timetable, toStopId],
+  );
   const stops = useMemo(
     () =>
       from
@@ -49,7 +65,7 @@ export function StopChoiceList({
     <StopList
       stops={stops}
       query={query}
-      onStopPress={onStopPress}
+      onStopPress={chooseStop}
       header={
         from && (
           <ThemedText

@@ -18,6 +18,9 @@ interface Props {
 export function DirectionHeading({ routeDirection, detail }: Props) {
   const styles = useThemedStyles(createStyles);
   const { route, direction } = routeDirection;
+  const { title, isItinerary } = splitRouteName(route);
+  // An itinerary would repeat the destination, or contradict it in the other direction.
+  const subtitle = joinMetadata(!isItinerary && title, detail);
   return (
     <View style={styles.heading}>
       <RouteCodeChip route={route} size="large" />
@@ -34,7 +37,7 @@ export function DirectionHeading({ routeDirection, detail }: Props) {
           color="textMuted"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         >
-          {joinMetadata(splitRouteName(route).title, detail)}
+          {subtitle}
         </ThemedText>
       </View>
     </View>
@@ -43,6 +46,6 @@ export function DirectionHeading({ routeDirection, detail }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     text: { flex: 1, gap: space.xxs },
   });

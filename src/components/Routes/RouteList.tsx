@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +8,13 @@ import {
 } from '../../domain/routes/routeSearch';
 import { formatCount } from '../../domain/text/formatCount';
 import type { Route } from '../../domain/timetable/model';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useTimetable } from '../../hooks/useTimetable';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { CardRow } from '../ui/CardRow';
 import { EmptyState } from '../ui/EmptyState';
 import { IconCircle } from '../ui/IconCircle';
+import { KeyboardSpacer } from '../ui/KeyboardSpacer';
 import { SearchField } from '../ui/SearchField';
 import { SectionLabel } from '../ui/SectionLabel';
 import { RouteRow } from './RouteRow';
@@ -25,15 +26,15 @@ interface Props {
 
 export function RouteList({ onRoutePress, onDirectCoachesPress }: Props) {
   const styles = useThemedStyles(createStyles);
-  const paddingBottom = useBottomPadding();
   const { routes } = useTimetable();
   const [query, setQuery] = useState('');
   const listRef = useRef<FlashListRef<Route>>(null);
   const matches = filterRoutes(routes, query);
   const isFiltered = query.trim() !== '';
 
+  useScrollToTop(listRef);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop({ animated: false });
   }, [query]);
 
   const header = (
@@ -62,7 +63,7 @@ export function RouteList({ onRoutePress, onDirectCoachesPress }: Props) {
       {(routes.length > MAX_UNFILTERED_ROUTE_COUNT || query !== '') && (
         <View style={styles.search}>
           <SearchField
-            label="Search route or place"
+            label="Search routes"
             value={query}
             onChangeText={setQuery}
           />
@@ -86,10 +87,10 @@ export function RouteList({ onRoutePress, onDirectCoachesPress }: Props) {
             action={{ label: 'Show all routes', onPress: () => setQuery('') }}
           />
         }
+        ListFooterComponent={KeyboardSpacer}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom }}
       />
     </>
   );

@@ -33,23 +33,33 @@ export function GridBody({
   onTripPress,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { stopColumnWidth } = useColumnLayout(grid.columns.length);
+  const { stopColumnWidth, tripColumnWidth } = useColumnLayout(
+    grid.columns.length,
+  );
   const { rowLayouts, setRowHeight } = useRowLayouts(grid.rows);
+  const renderedRows = rowLayouts.filter(
+    ({ top, height }) =>
+      top + height > renderWindow.top && top < renderWindow.bottom,
+  );
+  // The arrival and departure rows of one stop share a stripe.
+  const stripedRows = renderedRows.filter(
+    ({ row }) => row.directionStopIndex % 2 === 1,
+  );
   return (
     <>
       <View style={styles.columns}>
+        {stripedRows.map(({ row, top, height }) => (
+          <View key={row.key} style={[styles.stripe, { top, height }]} />
+        ))}
         <StopColumn
           rows={grid.rows}
           width={stopColumnWidth}
           onRowLayout={setRowHeight}
         />
         <TripColumns
-          key={grid.date}
+          key={`${grid.date}/${tripColumnWidth}`}
           grid={grid}
-          rowLayouts={rowLayouts.filter(
-            ({ top, height }) =>
-              top + height > renderWindow.top && top < renderWindow.bottom,
-          )}
+          rowLayouts={renderedRows}
           height={sumBy(rowLayouts, ({ height }) => height)}
           scrollOffset={scrollOffset}
           onTripPress={onTripPress}
@@ -66,9 +76,15 @@ export function GridBody({
   );
 }
 
-const createStyles = ({ space }: Theme) =>
+const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     columns: { flexDirection: 'row' },
+    stripe: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      backgroundColor: colors.surfaceMuted,
+    },
     legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import {
   type RouteDirection,
 } from '../../domain/routes/routeDirection';
 import type { IsoDate } from '../../domain/time/calendar';
-import { formatLongDate } from '../../domain/time/formatTime';
+import { formatShortDate } from '../../domain/time/formatTime';
 import type { TripInstance } from '../../domain/timetable/tripInstance';
 import { getTimetableDay } from '../../domain/timetableGrid/timetableDay';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
@@ -61,7 +61,7 @@ export function RouteTimetable({
       <View onLayout={onHeadingLayout} style={styles.heading}>
         <DirectionHeading
           routeDirection={routeDirection}
-          detail={formatLongDate(date)}
+          detail={formatShortDate(date)}
         />
         <DayPicker selectedDate={date} onSelect={onSelectDate} />
         <EarlierServiceBanners

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GridRow } from '../../domain/timetableGrid/timetableGrid';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { ThemedText } from '../ui/ThemedText';
-import { isRowStriped, MIN_ROW_HEIGHT } from './useRowLayouts';
+import { MIN_ROW_HEIGHT, ROW_PADDING } from './useRowLayouts';
 
 interface Props {
   rows: GridRow[];
@@ -21,6 +22,7 @@ export const StopColumn = memo(function StopColumn({
   onRowLayout,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View aria-hidden style={[styles.column, { width }]}>
       {rows.map(row => (
@@ -30,7 +32,7 @@ export const StopColumn = memo(function StopColumn({
           onLayout={event =>
             onRowLayout(row.key, event.nativeEvent.layout.height)
           }
-          style={[styles.cell, isRowStriped(row) && styles.striped]}
+          style={[styles.cell, !isLargeText && styles.inlineCell]}
         >
           {row.kind !== 'departure' && (
             <ThemedText variant="label" style={styles.name}>
@@ -57,16 +59,17 @@ const createStyles = ({ colors, space }: Theme) =>
     column: { borderRightWidth: 1, borderRightColor: colors.border },
     cell: {
       minHeight: MIN_ROW_HEIGHT,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      alignContent: 'center',
-      columnGap: space.xs,
+      justifyContent: 'center',
       paddingLeft: space.gutter,
       paddingRight: space.sm,
-      paddingVertical: 6,
+      paddingVertical: ROW_PADDING,
     },
-    striped: { backgroundColor: colors.surfaceMuted },
+    inlineCell: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'flex-start',
+      gap: space.xs,
+    },
     name: { flexShrink: 1, lineHeight: 18 },
     kind: { marginLeft: 'auto' },
   });

@@ -7,12 +7,11 @@ import {
   getGridCell,
 } from '../../domain/timetableGrid/gridCell';
 import type { TimetableGrid } from '../../domain/timetableGrid/timetableGrid';
-import type { Theme } from '../../theme/theme';
-import { useThemedStyles } from '../../theme/ThemeContext';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { DatedTimeText } from '../Days/DatedTimeText';
 import { PressableSurface } from '../ui/PressableSurface';
 import { ThemedText } from '../ui/ThemedText';
-import { isRowStriped, type RowLayout } from './useRowLayouts';
+import { ROW_PADDING, type RowLayout } from './useRowLayouts';
 
 interface Props extends RowLayout {
   grid: TimetableGrid;
@@ -30,7 +29,8 @@ export const TimeCell = memo(function TimeCell({
   isNext,
   onPress,
 }: Props) {
-  const styles = useThemedStyles(createStyles);
+  // In large text, "arr" stands below the stop's name, and its time must be beside it.
+  const isBottomAligned = useIsLargeText() && row.kind === 'arrival';
   const cell = getGridCell(grid, row, column);
   return (
     <PressableSurface
@@ -41,8 +41,7 @@ export const TimeCell = memo(function TimeCell({
       onPress={() => onPress(column)}
       style={[
         styles.cell,
-        isRowStriped(row) && styles.striped,
-        isNext && styles.next,
+        isBottomAligned && styles.bottomAligned,
         { top, height },
       ]}
     >
@@ -61,15 +60,13 @@ export const TimeCell = memo(function TimeCell({
   );
 });
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    cell: {
-      position: 'absolute',
-      left: 0,
-      right: 0,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    striped: { backgroundColor: colors.surfaceMuted },
-    next: { backgroundColor: colors.highlight },
-  });
+const styles = StyleSheet.create({
+  cell: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  bottomAligned: { justifyContent: 'flex-end', paddingBottom: ROW_PADDING },
+});

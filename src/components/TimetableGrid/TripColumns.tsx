@@ -13,6 +13,7 @@ import {
 } from '../../domain/timetableGrid/columnLabels';
 import type { TimetableGrid } from '../../domain/timetableGrid/timetableGrid';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useTheme } from '../../theme/ThemeContext';
 import { TimeCell } from './TimeCell';
 import { useColumnLayout } from './useColumnLayout';
 import type { RowLayout } from './useRowLayouts';
@@ -36,6 +37,7 @@ export function TripColumns({
   onTripPress,
 }: Props) {
   const { clock } = usePlatformAdapters();
+  const { colors } = useTheme();
   const columnCount = grid.columns.length;
   const { tripColumnWidth: width, viewportWidth } =
     useColumnLayout(columnCount);
@@ -61,7 +63,12 @@ export function TripColumns({
       data={grid.columns}
       keyExtractor={column => column.trip.id}
       renderItem={({ item, index }) => (
-        <View style={{ width, height }}>
+        <View
+          style={[
+            { width, height },
+            index === nextIndex && { backgroundColor: colors.highlight },
+          ]}
+        >
           {rowLayouts.map(rowLayout => (
             <TimeCell
               key={rowLayout.row.key}
@@ -84,6 +91,8 @@ export function TripColumns({
       maxToRenderPerBatch={2}
       windowSize={3}
       snapToInterval={width}
+      // The end of the list is then a snap position, with no column cut at the leading edge.
+      contentContainerStyle={{ paddingRight: viewportWidth % width }}
       onScroll={onScroll}
       scrollEventThrottle={1}
     />

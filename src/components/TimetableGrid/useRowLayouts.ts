@@ -3,16 +3,12 @@ import type { GridRow } from '../../domain/timetableGrid/timetableGrid';
 
 /** A touch target, which also fits a stop name of two lines at font scale 1. */
 export const MIN_ROW_HEIGHT = 48;
+export const ROW_PADDING = 6;
 
 export interface RowLayout {
   row: GridRow;
   top: number;
   height: number;
-}
-
-/** The arrival and departure rows of one stop share a stripe. */
-export function isRowStriped(row: GridRow): boolean {
-  return row.directionStopIndex % 2 === 1;
 }
 
 /** Positions the rows by the heights that the stop column measures, so that names can wrap. */

@@ -10,6 +10,12 @@ export interface StopPair {
   to: Stop;
 }
 
+/** The stops that the passenger has chosen so far. */
+export interface StopPairIds {
+  fromStopId?: string;
+  toStopId?: string;
+}
+
 export function listStopPatterns(
   timetable: Timetable,
   stop: Stop,
@@ -30,6 +36,22 @@ export function isReachable(
   { from, to }: StopPair,
 ): boolean {
   return getReachableStopIds(timetable, from).has(to.id);
+}
+
+/** Returns the ids after `stop` is chosen for `field`. A new From clears a To that it does not reach. */
+export function applyStopChoice(
+  timetable: Timetable,
+  { fromStopId, toStopId }: StopPairIds,
+  field: keyof StopPair,
+  stop: Stop,
+): StopPairIds {
+  if (field === 'to') {
+    return { fromStopId, toStopId: stop.id };
+  }
+  const keepsToStop =
+    toStopId !== undefined &&
+    getReachableStopIds(timetable, stop).has(toStopId);
+  return { fromStopId: stop.id, toStopId: keepsToStop ? toStopId : undefined };
 }
 
 /** Swaps the stops, and takes the stop across the road where only that one has a coach back. */

@@ -13,6 +13,7 @@ test.each([
 test('keeps an ordinary route name whole', () => {
   expect(splitRouteName({ code: '10', name: 'Edinburgh – Dundee' })).toEqual({
     title: 'Edinburgh – Dundee',
+    isItinerary: false,
     via: null,
   });
 });
@@ -20,7 +21,11 @@ test('keeps an ordinary route name whole', () => {
 test('splits an itinerary into its ends and the places between', () => {
   expect(
     splitRouteName({ code: '', name: 'Paris > Limoges > Brive > Toulouse' }),
-  ).toEqual({ title: 'Paris – Toulouse', via: 'via Limoges, Brive' });
+  ).toEqual({
+    title: 'Paris to Toulouse',
+    isItinerary: true,
+    via: 'via Limoges, Brive',
+  });
 });
 
 test('uses the code as the title of a route without a name', () => {

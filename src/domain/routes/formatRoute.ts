@@ -16,7 +16,8 @@ const SERVICE_NOTES = {
 
 export interface RouteName {
   title: string;
-  /** "via Limoges, Montauban"; null unless the name is an itinerary. */
+  isItinerary: boolean;
+  /** "via Limoges, Montauban"; null unless an itinerary has places between its ends. */
   via: string | null;
 }
 
@@ -27,11 +28,12 @@ export function splitRouteName({
 }: Pick<Route, 'name' | 'code'>): RouteName {
   const places = name.split(ITINERARY_SEPARATOR);
   if (places.length === 1) {
-    return { title: name || code, via: null };
+    return { title: name || code, isItinerary: false, via: null };
   }
   const viaPlaces = places.slice(1, -1);
   return {
-    title: `${getItem(places, 0)} – ${getItem(places, places.length - 1)}`,
+    title: `${getItem(places, 0)} to ${getItem(places, places.length - 1)}`,
+    isItinerary: true,
     via: viaPlaces.length > 0 ? `via ${viaPlaces.join(', ')}` : null,
   };
 }

@@ -5,9 +5,7 @@ import { StopListSkeleton } from '../../components/skeletons/StopListSkeleton';
 import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { SearchField } from '../../components/ui/SearchField';
-import { isReachable } from '../../domain/directCoaches/reachableStops';
-import type { Stop } from '../../domain/timetable/model';
-import { useOptionalTimetable } from '../../hooks/useTimetable';
+import type { StopPairIds } from '../../domain/directCoaches/reachableStops';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import type { RootScreenProps } from '../screenParams';
@@ -17,30 +15,18 @@ export function ChooseStopScreen({
   route: { params },
 }: RootScreenProps<'ChooseStop'>) {
   const styles = useThemedStyles(createStyles);
-  const timetable = useOptionalTimetable();
   const [query, setQuery] = useState('');
-  const { field, fromStopId, toStopId } = params;
-  const from = fromStopId ? timetable?.findStop(fromStopId) : undefined;
-
-  const selectStop = useCallback(
-    (stop: Stop) => {
-      const to = toStopId ? timetable?.findStop(toStopId) : undefined;
-      const keepsToStop =
-        timetable && to && isReachable(timetable, { from: stop, to });
+  const returnChoice = useCallback(
+    (stopIds: StopPairIds) => {
       Keyboard.dismiss();
-      navigation.popTo(
-        'DirectCoaches',
-        field === 'to'
-          ? { fromStopId, toStopId: stop.id }
-          : { fromStopId: stop.id, toStopId: keepsToStop ? to.id : undefined },
-      );
+      navigation.popTo('DirectCoaches', stopIds);
     },
-    [field, fromStopId, navigation, timetable, toStopId],
+    [navigation],
   );
 
   return (
     <ScreenLayout
-      title={field === 'from' ? 'Travel from' : 'Travel to'}
+      title={params.field === 'from' ? 'Travel from' : 'Travel to'}
       onBack={navigation.goBack}
     >
       <View style={styles.search}>
@@ -48,14 +34,14 @@ export function ChooseStopScreen({
           label="Search stop name or code"
           value={query}
           onChangeText={setQuery}
-          autoFocus={field === 'from'}
+          autoFocus={params.field === 'from'}
         />
       </View>
       <TimetableGate skeleton={<StopListSkeleton />}>
         <StopChoiceList
-          from={field === 'to' ? from : undefined}
+          {...params}
           query={query}
-          onStopPress={selectStop}
+          onChoose={returnChoice}
           onClearQuery={() => setQuery('')}
           onChooseFromStop={() => navigation.setParams({ field: 'from' })}
         />
