@@ -65,6 +65,25 @@ test('requests 12 live trips at a stop with 40 arrivals', async () => {
   ).toHaveLength(12);
 });
 
+test('keeps a live trip when the feed then serves an older one', async () => {
+  const app = await openArrivals({
+    prepare: ({ server }) =>
+      server.setTripSwitches('T1', { delaySeconds: 300 }),
+  });
+  const olderTrip = {
+    tripId: 'T1',
+    serviceDate: '2027-01-15',
+    status: 'scheduled',
+    expected: [{ stopId: 'C', expectedArrival: '2027-01-15T12:00:00Z' }],
+    fetchedAt: '2027-01-15T09:49:00Z',
+  };
+  app.server.setSwitches({ liveTrip: { rawBody: JSON.stringify(olderTrip) } });
+
+  await app.advanceTime(30_000, 30_000);
+
+  expect(within(getRow()).getByText('Late · 5 min')).toBeOnTheScreen();
+});
+
 test('shows scheduled arrivals offline', async () => {
   const app = await openArrivals({});
 
@@ -72,6 +91,12 @@ test('shows scheduled arrivals offline', async () => {
 
   expect(screen.getByText('Offline – scheduled times')).toBeOnTheScreen();
   expect(within(getRow()).getByText('Scheduled only')).toBeOnTheScreen();
+});
+
+test('says that the timetable is out of date after its last valid date', async () => {
+  await openArrivals({ now: '2028-01-05T10:00:00Z' });
+
+  expect(screen.getByText('This timetable is out of date')).toBeOnTheScreen();
 });
 
 test('opens the Service page of an arrival', async () => {

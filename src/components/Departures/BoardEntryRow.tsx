@@ -9,11 +9,11 @@ import type { CallKind } from '../../domain/timetable/stopCalls';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { DepartureStatusBadge } from '../ui/DepartureStatusBadge';
 import { PressableSurface } from '../ui/PressableSurface';
 import { RouteCodeChip } from '../ui/RouteCodeChip';
 import { ThemedText } from '../ui/ThemedText';
 import { BoardEntryTime } from './BoardEntryTime';
+import { EntryDescription } from './EntryDescription';
 
 interface Props {
   entry: BoardEntry;
@@ -36,9 +36,16 @@ function BoardEntryRowContent({
 }: Props) {
   const styles = useThemedStyles(createStyles);
   const { timeZone } = usePlatformAdapters().configuration;
-  const isLargeText = useIsLargeText();
+  const isStacked = useIsLargeText();
   const route = { id: entry.routeId ?? entry.routeCode, code: entry.routeCode };
-  const time = <BoardEntryTime entry={entry} showsScheduledTime />;
+  const chip = <RouteCodeChip route={route} size="medium" />;
+  const time = (
+    <BoardEntryTime
+      entry={entry}
+      showsScheduledTime
+      style={isStacked && styles.inlineTime}
+    />
+  );
   const description = <EntryDescription entry={entry} kind={kind} />;
   return (
     <PressableSurface
@@ -47,44 +54,22 @@ function BoardEntryRowContent({
       style={[styles.card, isFirst && styles.first, isLast && styles.last]}
     >
       <View style={[styles.content, !isFirst && styles.divided]}>
-        <View style={styles.columns}>
-          <RouteCodeChip route={route} size="medium" />
-          <View style={styles.middle}>{!isLargeText && description}</View>
-          {time}
+        {!isStacked && chip}
+        <View style={styles.body}>
+          <View style={styles.columns}>
+            {!isStacked && <View style={styles.body}>{description}</View>}
+            {time}
+            {isStacked && chip}
+          </View>
+          {isStacked && description}
+          {entry.lastKnownDelay && (
+            <ThemedText variant="metadata" color="textSecondary">
+              {formatLastKnownDelay(entry.lastKnownDelay, timeZone)}
+            </ThemedText>
+          )}
         </View>
-        {isLargeText && description}
-        {entry.lastKnownDelay && (
-          <ThemedText variant="metadata" color="textSecondary">
-            {formatLastKnownDelay(entry.lastKnownDelay, timeZone)}
-          </ThemedText>
-        )}
       </View>
     </PressableSurface>
-  );
-}
-
-function EntryDescription({ entry, kind }: Pick<Props, 'entry' | 'kind'>) {
-  const styles = useThemedStyles(createStyles);
-  const { terminusName, directionLabel } = entry;
-  return (
-    <View style={styles.description}>
-      <ThemedText variant="rowTitle">
-        {kind === 'arrival' ? `From ${terminusName}` : terminusName}
-      </ThemedText>
-      {directionLabel !== '' && (
-        <ThemedText variant="metadataName" color="textMuted">
-          {directionLabel}
-        </ThemedText>
-      )}
-      <View style={styles.badges}>
-        <DepartureStatusBadge punctuality={entry.punctuality} />
-        {entry.isLastCoach && (
-          <ThemedText variant="badgeStrong" color="textSecondary">
-            Last coach
-          </ThemedText>
-        )}
-      </View>
-    </View>
   );
 }
 
@@ -107,17 +92,20 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,
     },
-    content: { gap: space.sm, paddingVertical: space.md },
+    content: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: space.md,
+      paddingVertical: space.md,
+    },
     divided: { borderTopWidth: 1, borderColor: colors.border },
-    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-    middle: { flex: 1 },
-    description: { gap: space.xxs },
-    badges: {
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+    body: { flex: 1, gap: 6 },
+    inlineTime: {
+      flex: 1,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',
-      columnGap: space.sm,
-      rowGap: space.xs,
-      marginTop: space.xs,
+      columnGap: space.md,
     },
   });

@@ -52,10 +52,10 @@ export function listArrivalItems(board: ArrivalBoard): BoardItem[] {
       ...earlierItems,
     ];
   }
+  const emptyReason =
+    board.isOutOfDate && !nextArrival ? 'outOfDate' : 'noArrivalsSoon';
   return [
-    ...(unconfirmed.length > 0
-      ? earlierItems
-      : [createEmptyItem('noArrivalsSoon')]),
+    ...(unconfirmed.length > 0 ? earlierItems : [createEmptyItem(emptyReason)]),
     ...listSectionItems(
       'Next arrival',
       nextArrival ? [nextArrival] : [],

@@ -24,5 +24,11 @@ export function useStopBoard(
   );
   const { observedAt, isLoading, banner, refresh } =
     kind === 'departure' ? departures : arrivals;
-  return { items, observedAt, isLoading, banner, refresh };
+  return {
+    items,
+    observedAt: banner === 'offline' ? undefined : observedAt,
+    isLoading,
+    banner,
+    refresh,
+  };
 }

@@ -3,7 +3,7 @@ import { useTimetableRefresh } from '../../hooks/useTimetableRefresh';
 import { EmptyState } from '../ui/EmptyState';
 
 const DESCRIPTIONS = {
-  initial: 'The timetable on your phone ends before this date.',
+  initial: 'Your saved copy ends before this date.',
   failed: "Couldn't update it. Check your connection and try again.",
   unchanged: 'The operator has not published a newer one yet.',
 };

@@ -6,7 +6,7 @@ import type { LastKnownTrips } from '../live/lastKnown';
 import { isResponseCurrent, type LiveResponse } from '../live/liveResponse';
 import { matchPredictions } from '../live/matchPredictions';
 import type { LiveTrip } from '../live/model';
-import type { Instant } from '../time/calendar';
+import { getLocalDate, type Instant } from '../time/calendar';
 import { DAY_MS } from '../time/durations';
 import type { Stop, Timetable } from '../timetable/model';
 import { listStopCalls, type StopCall } from '../timetable/stopCalls';
@@ -42,6 +42,8 @@ export interface ArrivalBoard {
   nextArrival: BoardEntry | null;
   /** Trips scheduled in the past 3 hours that are not known to have arrived, latest first. */
   unconfirmed: BoardEntry[];
+  /** Today is after every cached validity period. */
+  isOutOfDate: boolean;
 }
 
 interface ArrivalCandidate {
@@ -70,6 +72,8 @@ export function getArrivalBoard(
     upcoming: upcoming.map(createEntry),
     nextArrival: nextArrival ? createEntry(nextArrival) : null,
     unconfirmed: unconfirmed.reverse().map(createEntry),
+    isOutOfDate:
+      getLocalDate(now, timetable.timeZone) > timetable.lastValidDate,
   };
 }
 

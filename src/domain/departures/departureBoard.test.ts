@@ -246,6 +246,18 @@ describe('empty window', () => {
     });
   });
 
+  test('offers only the first later coach to each destination', () => {
+    const trips = [
+      T1,
+      buildTrip({ id: 'T2', calls: ['B 15:00', 'C 16:00'] }),
+      buildTrip({ id: 'T3', calls: ['B 16:00', 'D 17:00'] }),
+    ];
+
+    expect(getBoard({ trips, time: '06:00' }).emptyWindow).toMatchObject({
+      entries: [{ tripId: 'T1' }, { tripId: 'T3' }],
+    });
+  });
+
   test('continues "Later today" past a cancelled coach', () => {
     const trips = [T1, buildTrip({ id: 'T2', calls: ['B 15:00', 'C 16:00'] })];
     const live = buildLastKnownState({ isCancelled: true });

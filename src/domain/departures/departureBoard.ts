@@ -1,11 +1,10 @@
 import partition from 'lodash/partition';
-import takeWhile from 'lodash/takeWhile';
 import { isStopServed } from '../stops/nearestStops';
 import { getLocalDate, type Instant } from '../time/calendar';
 import { HOUR_MS } from '../time/durations';
 import type { Stop, Timetable } from '../timetable/model';
 import { listStopCalls } from '../timetable/stopCalls';
-import type { BoardEntry } from './boardEntry';
+import { getTerminusId, type BoardEntry } from './boardEntry';
 import {
   BOARD_WINDOW_MS,
   getDisplayedTime,
@@ -88,12 +87,7 @@ function getEmptyWindow(query: BoardQuery): EmptyWindow {
       getLocalDate(getDisplayedTime(candidate), timetable.timeZone) === today,
   );
   if (laterToday.length > 0) {
-    // Cancelled coaches before the first running one are listed too.
-    const cancelledCount = takeWhile(
-      laterToday,
-      candidate => candidate.isCancelled,
-    ).length;
-    const listed = laterToday.slice(0, cancelledCount + 1);
+    const listed = selectFirstPerDestination(laterToday);
     return { kind: 'laterToday', entries: createPendingEntries(query, listed) };
   }
   if (!isStopServed(stop)) {
@@ -103,6 +97,23 @@ function getEmptyWindow(query: BoardQuery): EmptyWindow {
   return nextDeparture === null && today > timetable.lastValidDate
     ? { kind: 'outOfDate' }
     : { kind: 'noMoreToday', nextDeparture };
+}
+
+/** Selects each destination's first running coach, and the cancelled ones before it. */
+function selectFirstPerDestination(
+  candidates: DepartureCandidate[],
+): DepartureCandidate[] {
+  const servedDestinations = new Set<string>();
+  return candidates.filter(candidate => {
+    const destination = candidate.call
+      ? getTerminusId(candidate.call, 'departure')
+      : candidate.uncached.destination;
+    const isSelected = !servedDestinations.has(destination);
+    if (!candidate.isCancelled) {
+      servedDestinations.add(destination);
+    }
+    return isSelected;
+  });
 }
 
 /** Creates the entries of departures that are still to come, with their "Last coach" marks. */

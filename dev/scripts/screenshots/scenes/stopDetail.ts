@@ -13,7 +13,7 @@ async function openKinross(preview: PreviewPage) {
 }
 
 const waitForText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).first().waitFor();
+  page.getByText(text).filter({ visible: true }).first().waitFor();
 
 export const scenes: Scene[] = [
   {
@@ -102,7 +102,7 @@ export const scenes: Scene[] = [
     async arrange({ preview, page }) {
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('stops/KIN');
-      await page.getByLabel('Loading stop').waitFor();
+      await page.getByLabel('Loading stop', { exact: true }).waitFor();
     },
   },
 ];
