@@ -30,6 +30,14 @@ it('explains a launch without a network and offers Retry', async () => {
   expect(getRetryButton()).toBeOnTheScreen();
 });
 
+it('answers a Retry without a network', async () => {
+  const app = await openStopA({ phone: { isOnline: false } });
+
+  await app.press(getRetryButton());
+
+  expect(screen.getByText("You're still offline")).toBeOnTheScreen();
+});
+
 it('loads the timetable when the network returns', async () => {
   const app = await openStopA({ phone: { isOnline: false } });
 

@@ -6,7 +6,10 @@ const BYTE_ORDER_MARK = '\uFEFF';
 export function parseFeedJson(body: string, path: string): unknown {
   try {
     return JSON.parse(body.startsWith(BYTE_ORDER_MARK) ? body.slice(1) : body);
-  } catch {
-    throw new FeedError('invalidResponse', `${path} is not valid JSON`);
+  } catch (error) {
+    throw new FeedError(
+      'invalidResponse',
+      `${path} is not valid JSON: ${error}`,
+    );
   }
 }

@@ -12,6 +12,11 @@ import {
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
+/** Line breaks, tabs and no-break spaces would disturb a row's layout and the A–Z order. */
+const singleLineSchema = textSchema.transform(value =>
+  typeof value === 'string' ? value.replace(/\s+/g, ' ') : value,
+);
+
 const directionIdSchema = mixed(
   (value): value is DirectionId => value === 0 || value === 1,
 )
@@ -34,24 +39,24 @@ const uncheckedListSchema = mixed((value): value is unknown[] =>
 
 export const stopSchema: Schema<StopRecord> = object({
   id: idSchema,
-  code: textSchema,
-  name: textSchema,
+  code: singleLineSchema,
+  name: singleLineSchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
-  bearing: textSchema,
+  bearing: singleLineSchema,
 });
 
 const directionSchema = object({
   id: directionIdSchema,
-  label: textSchema,
+  label: singleLineSchema,
   stopIds: uncheckedListSchema,
   shape: uncheckedListSchema,
 });
 
 export const routeSchema: Schema<RouteRecord> = object({
   id: idSchema,
-  code: textSchema,
-  name: textSchema,
+  code: singleLineSchema,
+  name: singleLineSchema,
   directions: array(directionSchema).required(),
 });
 

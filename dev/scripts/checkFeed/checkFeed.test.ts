@@ -2,6 +2,7 @@ import { buildFeed } from '../../fixtures/buildFeed';
 import { T1 } from '../../fixtures/sampleTrips';
 import { checkFeed } from './checkFeed';
 import type { ExpectedAnswers } from './expectedAnswers';
+import { listSchemaErrors } from './listSchemaErrors';
 
 const feed = buildFeed({ trips: [T1] });
 const scheduled = '2027-01-15T10:00:00Z';
@@ -67,4 +68,12 @@ it('prints the skipped records', () => {
   const { lines } = checkFeed({ ...feed, trips: [T1, T1] }, null);
 
   expect(lines).toContain('Trips: 1 loaded, 1 skipped');
+});
+
+it('names the field and the value that make a record invalid', () => {
+  const trips = [T1, { ...T1, validTo: '31/12/2027' }];
+
+  expect(listSchemaErrors({ ...feed, trips })).toEqual([
+    'trips[1]: validTo is invalid: "31/12/2027"',
+  ]);
 });

@@ -1,6 +1,8 @@
+import type { FeedError } from '../../domain/feed/feedError';
 import type { RefreshError } from '../../persistence/timetable/timetableState';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { FullScreenState } from '../ui/FullScreenState';
+import { showNotice } from '../ui/showNotice';
 
 interface Props {
   error: RefreshError;
@@ -8,10 +10,18 @@ interface Props {
 }
 
 export function TimetableGateError({ error, onRetry }: Props) {
+  function retryDownload() {
+    // Offline, a retry changes nothing on screen.
+    if (error.kind === 'offline') {
+      showNotice({ title: "You're still offline" });
+    }
+    onRetry();
+  }
+
   return (
     <FullScreenState
       {...describeError(error)}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Retry', onPress: retryDownload }}
     />
   );
 }
@@ -35,9 +45,18 @@ function describeError(error: RefreshError): EmptyStateProps {
       return {
         icon: 'cloud-alert-outline',
         title: "Couldn't load the timetable",
-        description: error.cause.limit
-          ? `It is over Waypost's limit of ${error.cause.limit}. Try again later.`
-          : 'Check your connection and try again. On public Wi-Fi, you may need to sign in first.',
+        description: describeFeedError(error.cause),
       };
+  }
+}
+
+function describeFeedError({ kind, limit }: FeedError): string {
+  switch (kind) {
+    case 'limitExceeded':
+      return `It is over Waypost's limit of ${limit}. Try again later.`;
+    case 'httpStatus':
+      return "The coach operator isn't sending it right now. Try again in a few minutes.";
+    default:
+      return 'Check your connection and try again. On public Wi-Fi, you may need to sign in first.';
   }
 }

@@ -35,6 +35,14 @@ describe('stops', () => {
     expect(stops.map(stop => stop.name)).toEqual(['ABD', 'B']);
   });
 
+  it('replaces each run of white space in a name by one space', () => {
+    const { stops } = convert({
+      stops: [{ id: 'A', name: 'Perth\u00A0Bus\r\n Station' }],
+    });
+
+    expect(stops[0]?.name).toBe('Perth Bus Station');
+  });
+
   it('lists a route once at a stop that it visits twice', () => {
     expect(convert({ trips: [L1] }).findStop('B')?.routeIds).toEqual(['R1']);
   });
