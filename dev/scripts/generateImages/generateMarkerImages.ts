@@ -39,6 +39,12 @@ async function drawPins(): Promise<MarkerDrawing[]> {
         drawDisc(15, colors.primary) + (await drawGlyph(17, colors.onPrimary)),
     },
     {
+      name: 'unserved',
+      size: 44,
+      content:
+        drawDisc(13, colors.inactive) + (await drawGlyph(15, colors.onPrimary)),
+    },
+    {
       name: 'selected',
       size: 50,
       content:

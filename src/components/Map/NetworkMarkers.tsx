@@ -1,5 +1,6 @@
 import { getItem } from '../../domain/getItem';
 import type { StopGroup } from '../../domain/map/stopMarkers';
+import { isStopServed } from '../../domain/stops/nearestStops';
 import type { Stop } from '../../domain/timetable/model';
 import { ClusterMarker } from './ClusterMarker';
 import { StopMarker } from './StopMarker';
@@ -35,7 +36,7 @@ export function NetworkMarkers({
       <StopMarker
         key={firstStop.id}
         stop={firstStop}
-        variant="network"
+        variant={isStopServed(firstStop) ? 'network' : 'unserved'}
         onPress={onStopPress}
       />
     );

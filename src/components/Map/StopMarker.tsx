@@ -6,7 +6,7 @@ import { MARKER_Z_INDEXES } from './markerZIndexes';
 
 interface Props {
   stop: Stop;
-  variant: 'network' | 'selected';
+  variant: keyof typeof PIN_IMAGES;
   onPress?(stop: Stop): void;
 }
 

@@ -27,10 +27,11 @@ import terminusPink from '../../assets/markers/terminus-pink.png';
 import terminusPurple from '../../assets/markers/terminus-purple.png';
 import terminusSlate from '../../assets/markers/terminus-slate.png';
 import terminusTeal from '../../assets/markers/terminus-teal.png';
+import unserved from '../../assets/markers/unserved.png';
 
 // `npm run generate:images` draws these files. Phone maps share one bitmap per image, but snapshot each view.
 
-export const PIN_IMAGES = { network, selected };
+export const PIN_IMAGES = { network, selected, unserved };
 
 export const ROUTE_STOP_IMAGES = {
   blue: { stop: stopBlue, terminus: terminusBlue },

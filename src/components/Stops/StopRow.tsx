@@ -5,8 +5,8 @@ import {
   type UserLocation,
 } from '../../domain/location/userLocation';
 import {
+  formatRouteSummary,
   formatSpokenStop,
-  UNSERVED_STOP_TEXT,
 } from '../../domain/stops/formatSpokenStop';
 import { isStopServed } from '../../domain/stops/nearestStops';
 import { formatStopDetails } from '../../domain/timetable/formatStop';
@@ -42,7 +42,8 @@ function StopRowContent({
 }: Props) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
-  const routes = listStopRoutes(useTimetable(), stop);
+  const timetable = useTimetable();
+  const routeSummary = formatRouteSummary(timetable, stop);
   const details = formatStopDetails(stop);
   const distance = location ? formatDistanceFromUser(location, stop) : null;
   const distanceText = distance !== null && (
@@ -51,7 +52,7 @@ function StopRowContent({
   return (
     <View style={styles.row}>
       <PressableSurface
-        aria-label={formatSpokenStop(stop, routes, distance)}
+        aria-label={formatSpokenStop(timetable, stop, distance)}
         onPress={() => onPress(stop)}
         style={[styles.body, !hasFavoriteStar && styles.bodyWithoutStar]}
       >
@@ -70,15 +71,15 @@ function StopRowContent({
                 {details.slice(stop.code.length)}
               </ThemedText>
             )}
-            {isStopServed(stop) ? (
-              <RouteChipList routes={routes} />
+            {routeSummary === null ? (
+              <RouteChipList routes={listStopRoutes(timetable, stop)} />
             ) : (
               <ThemedText
                 variant="metadata"
-                color="warningText"
+                color={isStopServed(stop) ? 'textMuted' : 'warningText'}
                 style={styles.wrapping}
               >
-                {UNSERVED_STOP_TEXT}
+                {routeSummary}
               </ThemedText>
             )}
           </View>

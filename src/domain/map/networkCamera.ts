@@ -6,7 +6,7 @@ import {
   type Bounds,
   type Coordinates,
 } from '../geo/coordinates';
-import { findNearestStops } from '../stops/nearestStops';
+import { findNearestStops, isStopServed } from '../stops/nearestStops';
 import type { Stop, Timetable } from '../timetable/model';
 import { getCameraBounds } from './cameraBounds';
 
@@ -29,14 +29,16 @@ export function getNetworkCamera(timetable: Timetable): Bounds {
   return getCameraBounds(listCorners(timetable.bounds));
 }
 
-/** Centers on `position`, wide enough for the closest stops in a town or in the country. */
+/** Centers on `position`, wide enough for the closest served stops in a town or in the country. */
 export function getUserCamera(
   stops: readonly Stop[],
   position: Coordinates,
 ): Bounds {
-  const outermostStop = findNearestStops(stops, position, NEARBY_STOP_COUNT).at(
-    -1,
-  );
+  const outermostStop = findNearestStops(
+    stops.filter(isStopServed),
+    position,
+    NEARBY_STOP_COUNT,
+  ).at(-1);
   const distance = getDistanceMeters(position, outermostStop ?? position);
   return getBoundsAround(
     position,

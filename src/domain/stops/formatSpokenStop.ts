@@ -1,22 +1,42 @@
+import { formatCount } from '../text/formatCount';
 import { joinSpokenParts } from '../text/joinText';
 import { formatStopDetails } from '../timetable/formatStop';
-import type { Stop } from '../timetable/model';
+import { listStopRoutes } from '../timetable/lookup';
+import type { Stop, Timetable } from '../timetable/model';
 import { listDistinctRoutes, type RouteLabel } from '../timetable/routeCodes';
+import { isStopServed } from './nearestStops';
 
 export const UNSERVED_STOP_TEXT = 'No scheduled coaches';
 
 const MAX_SPOKEN_ROUTE_COUNT = 5;
 
+/**
+ * Returns the text that replaces a row's route codes: the stop has no trips, or
+ * the feed gives all its routes one code. Null when the codes are informative.
+ */
+export function formatRouteSummary(
+  { routes }: Timetable,
+  stop: Stop,
+): string | null {
+  if (!isStopServed(stop)) {
+    return UNSERVED_STOP_TEXT;
+  }
+  const hasOneSharedCode =
+    routes.length > 1 && routes.every(({ code }) => code === routes[0]?.code);
+  return hasOneSharedCode ? formatCount(stop.routeIds.length, 'route') : null;
+}
+
 /** Returns "Ferrytoll, FER, routes 10, 12, 950 m away". */
 export function formatSpokenStop(
+  timetable: Timetable,
   stop: Stop,
-  routes: readonly RouteLabel[],
   distance: string | null,
 ): string {
   return joinSpokenParts(
     stop.name,
     formatStopDetails(stop),
-    routes.length === 0 ? UNSERVED_STOP_TEXT : formatSpokenRoutes(routes),
+    formatRouteSummary(timetable, stop) ??
+      formatSpokenRoutes(listStopRoutes(timetable, stop)),
     distance && `${distance} away`,
   );
 }
