@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   formatSpokenSummary,
   formatSummaryStatus,
-  type TripSummary,
-} from '../../domain/service/tripSummary';
+} from '../../domain/service/formatSummary';
+import type { TripSummary } from '../../domain/service/tripSummary';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';

@@ -27,6 +27,7 @@ import { useSavedTripActions } from '../SavedTrips/useSavedTripActions';
 import { CardRow } from '../ui/CardRow';
 import { IconCircle } from '../ui/IconCircle';
 import { ModalSheet } from '../ui/ModalSheet';
+import { ThemedText } from '../ui/ThemedText';
 import { StopRoleOption } from './StopRoleOption';
 
 interface Props {
@@ -81,9 +82,12 @@ export function ServiceStopSheet({
   return (
     <ModalSheet
       title={stop.name}
-      subtitle={formatStopTimes(stopTimes, stopIndex, timeZone)}
+
       onClose={onClose}
     >
+      <ThemedText color="textSecondary">
+        {formatStopTimes(stopTimes, stopIndex, timeZone)}
+      </ThemedText>
       {roles.map(role => (
         <Fragment key={role}>
           <StopRoleOption

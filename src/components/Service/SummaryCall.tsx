@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../domain/service/tripSummary';
 import { joinMetadata } from '../../domain/text/joinText';
@@ -14,8 +15,12 @@ interface Props {
 /** Names that are longer than this take the smaller type, to fit in two lines. */
 const LONG_NAME_LENGTH = 24;
 
-/** The stop that the summary counts down to, and its time. */
-export function SummaryCall({ summary, layout }: Props) {
+/** The stop that the summary counts down to, and its time with `children` below it. */
+export function SummaryCall({
+  summary,
+  layout,
+  children,
+}: PropsWithChildren<Props>) {
   const styles = useThemedStyles(createStyles);
   const { targetLabel, targetName, relativeDay, clockTime, badge } = summary;
   const isCompact = layout === 'compact';
@@ -40,14 +45,17 @@ export function SummaryCall({ summary, layout }: Props) {
           {targetName}
         </ThemedText>
       </View>
-      <ThemedText
-        variant={isCompact ? 'departureTime' : 'summaryTime'}
-        color="onSummary"
-        maxFontSizeMultiplier={maxFontScale}
-        style={badge.kind === 'cancelled' && styles.cancelled}
-      >
-        {clockTime}
-      </ThemedText>
+      <View style={layout !== 'stacked' && styles.time}>
+        <ThemedText
+          variant={isCompact ? 'departureTime' : 'summaryTime'}
+          color="onSummary"
+          maxFontSizeMultiplier={maxFontScale}
+          style={badge.kind === 'cancelled' && styles.cancelled}
+        >
+          {clockTime}
+        </ThemedText>
+        {children}
+      </View>
     </View>
   );
 }
@@ -56,6 +64,7 @@ const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     stop: { flexGrow: 1, flexShrink: 1 },
+    time: { alignItems: 'flex-end' },
     cancelled: {
       color: colors.onSummaryMuted,
       textDecorationLine: 'line-through',

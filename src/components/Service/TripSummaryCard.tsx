@@ -1,10 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import {
-  formatSpokenSummary,
-  type TripSummary,
-} from '../../domain/service/tripSummary';
+import { formatSpokenSummary } from '../../domain/service/formatSummary';
+import type { TripSummary } from '../../domain/service/tripSummary';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import { useStyleTransition } from '../../hooks/useStyleTransition';
 import type { Theme } from '../../theme/theme';
@@ -31,6 +29,16 @@ function TripSummaryCardContent({ summary, onPress }: Props) {
   const isLargeText = useIsLargeText();
   const growTransition = useStyleTransition('width');
   const { badge, countdown, note, progressPercent, updatedAt } = summary;
+  const isBadgeInHeading = !isLargeText && hasShortHeading(summary);
+  const statusBadge = (
+    <View>
+      {badge.kind === 'estimate' ? (
+        <DotBadge label="Estimate" tone="neutral" />
+      ) : (
+        <DepartureStatusBadge punctuality={badge} />
+      )}
+    </View>
+  );
   const Container = onPress ? PressableSurface : View;
   return (
     <Container
@@ -40,17 +48,13 @@ function TripSummaryCardContent({ summary, onPress }: Props) {
       onPress={onPress}
       style={[cardStyles.summary, styles.card]}
     >
-      <View style={isLargeText ? styles.stackedHeading : styles.heading}>
+      <View style={styles.heading}>
         <SummaryHeading summary={summary} />
-        <View>
-          {badge.kind === 'estimate' ? (
-            <DotBadge label="Estimate" tone="neutral" />
-          ) : (
-            <DepartureStatusBadge punctuality={badge} />
-          )}
-        </View>
+        {isBadgeInHeading && statusBadge}
       </View>
-      <SummaryCall summary={summary} layout={isLargeText ? 'stacked' : 'row'} />
+      <SummaryCall summary={summary} layout={isLargeText ? 'stacked' : 'row'}>
+        {!isBadgeInHeading && statusBadge}
+      </SummaryCall>
       <View style={styles.track}>
         <Animated.View
           style={[
@@ -79,13 +83,18 @@ function TripSummaryCardContent({ summary, onPress }: Props) {
   );
 }
 
+/** A longer heading needs the card's whole width, so the badge moves below the time. */
+function hasShortHeading({ directionLabel, startText }: TripSummary): boolean {
+  return directionLabel.length <= 18 && startText.length <= 26;
+}
+
 const PROGRESS_BAR_HEIGHT = 5;
 
 const createStyles = ({ colors, radius, space, typography }: Theme) =>
   StyleSheet.create({
     card: { gap: 10 },
     heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    stackedHeading: { gap: space.sm },
+
     track: {
       height: PROGRESS_BAR_HEIGHT,
       overflow: 'hidden',

@@ -69,7 +69,7 @@ export function getServicePage(
     timelineItems: listTimelineItems(service, progress, marks, now),
     mapProgress: {
       vehicle,
-      vehiclePosition: vehicle && position,
+      vehiclePosition: progress.vehiclePosition,
       passedStopCount,
       reachedStopIndex: Math.max(
         passedStopCount - 1,

@@ -110,10 +110,10 @@ export function listTimelineItems(
 }
 
 function getTimelineVehicle(
-  { vehicle }: TripProgress,
+  { vehicle, vehiclePosition }: TripProgress,
   timeZone: string,
 ): TimelineVehicle {
-  if (!vehicle) {
+  if (!vehicle || vehiclePosition === null) {
     return { label: 'Coach should be here', isStale: false };
   }
   return vehicle.isStale

@@ -22,82 +22,115 @@ export interface TrackedVehicle extends Vehicle {
   isStale: boolean;
 }
 
-export interface TripProgress {
+/** What the live data says about the trip, apart from its position. */
+interface TripReport {
   /** Null without live data. */
   status: TripStatus | null;
   /** Has expected times only from a current response. */
   stopTimes: StopTimes[];
+  hasPrediction: boolean;
   vehicle: TrackedVehicle | null;
-  /** The last position that live data supports; null unless the trip is running. */
-  position: TripPosition | null;
-  passedStopCount: number;
-  /** `position` while live data is current; otherwise advanced by the estimated times. */
-  estimatedPosition: TripPosition;
-  /** True when `estimatedPosition` does not come from current live data. */
-  isEstimate: boolean;
   /** Null while there are expected times. */
   lastKnownDelay: LastKnownDelay | null;
   /** When the current response was observed; null without one. */
   updatedAt: Instant | null;
 }
 
+interface Positions {
+  /** Null unless the trip is running with a vehicle near its route. */
+  vehiclePosition: TripPosition | null;
+  /** `vehiclePosition`, else the position of a running trip by its expected times. */
+  position: TripPosition | null;
+  passedStopCount: number;
+  /** `position` while that is current; otherwise advanced by the estimated times. */
+  estimatedPosition: TripPosition;
+  /** True when no current live data supports `estimatedPosition`. */
+  isEstimate: boolean;
+}
+
+export type TripProgress = TripReport & Positions;
+
 export function getTripProgress(
-  { instance, path, stops }: Service,
+  service: Service,
   live: TripLiveData,
   now: Instant,
 ): TripProgress {
-  const { response, isCurrent, lastKnown } = live;
-  const liveTrip = response?.data ?? null;
+  const report = getTripReport(service, live, now);
+  const reachedStopCount = live.lastKnown?.reachedStopCount ?? 0;
+  return { ...report, ...getPositions(service, report, reachedStopCount, now) };
+}
+
+function getTripReport(
+  { instance }: Service,
+  live: TripLiveData,
+  now: Instant,
+): TripReport {
   const status = getTripStatus(live);
+  const { response, isCurrent, lastKnown } = live;
   const isCancelled = status === 'cancelled';
-  const hasCurrentTrip = isCurrent && liveTrip !== null;
+  const currentTrip = isCurrent ? response?.data : null;
   const predictions =
-    hasCurrentTrip && !isCancelled
-      ? matchPredictions(instance, liveTrip.expected)
+    currentTrip && !isCancelled
+      ? matchPredictions(instance, currentTrip.expected)
       : [];
   const hasPrediction = predictions.some(({ arrival }) => arrival !== null);
   const delay = isCancelled ? null : (lastKnown?.delay ?? null);
-  const stopTimes = listStopTimes(instance, predictions, delay?.delayMs ?? 0);
-  const vehicle = isCancelled ? null : getTrackedVehicle(liveTrip, now);
+  const vehicle =
+    isCancelled || status === 'completed' ? null : response?.data?.vehicle;
+  return {
+    status,
+    stopTimes: listStopTimes(instance, predictions, delay?.delayMs ?? 0),
+    hasPrediction,
+    vehicle: vehicle
+      ? { ...vehicle, isStale: now - vehicle.recordedAt > MAX_LIVE_AGE_MS }
+      : null,
+    lastKnownDelay: hasPrediction || status === 'completed' ? null : delay,
+    updatedAt: response && currentTrip ? response.observedAt : null,
+  };
+}
 
+function getPositions(
+  { path, stops }: Service,
+  report: TripReport,
+  reachedStopCount: number,
+  now: Instant,
+): Positions {
+  const { status, stopTimes, hasPrediction, vehicle, updatedAt } = report;
+  const isRunning = status === 'running';
+  const positionByTime = getPositionByTime(stopTimes, now);
   const vehiclePosition =
-    status === 'running' && vehicle
+    isRunning && vehicle
       ? findPositionOnPath(
           path,
           vehicle,
           getPositionByTime(stopTimes, vehicle.recordedAt),
         )
       : null;
-  const positionByTime = getPositionByTime(stopTimes, now);
   const position =
-    vehiclePosition ??
-    (status === 'running' && hasPrediction ? positionByTime : null);
+    vehiclePosition ?? (isRunning && hasPrediction ? positionByTime : null);
 
   const lastIndex = stops.length - 1;
-  const currentPositions = {
-    scheduled: hasCurrentTrip ? 0 : null,
-    running: hasCurrentTrip && !vehicle?.isStale ? position : null,
+  const isCurrent = updatedAt !== null;
+  const currentPositionsByStatus = {
+    scheduled: isCurrent ? 0 : null,
+    running: isCurrent && !vehicle?.isStale ? position : null,
     completed: lastIndex,
     cancelled: 0,
   };
-  const currentPosition = status && currentPositions[status];
-  const lastReachedIndex = (lastKnown?.reachedStopCount ?? 0) - 1;
+  const currentPosition = status && currentPositionsByStatus[status];
+  // An estimate never moves the coach back from where it is known to have been.
+  const estimate = Math.max(
+    positionByTime,
+    position ?? 0,
+    reachedStopCount - 1,
+  );
   return {
-    status,
-    stopTimes,
-    vehicle,
+    vehiclePosition,
     position,
     passedStopCount:
       status === 'completed' ? stops.length : Math.ceil(position ?? 0),
-    estimatedPosition:
-      currentPosition ??
-      Math.min(
-        Math.max(position ?? 0, positionByTime, lastReachedIndex),
-        lastIndex,
-      ),
+    estimatedPosition: currentPosition ?? Math.min(estimate, lastIndex),
     isEstimate: currentPosition === null && !hasPrediction,
-    lastKnownDelay: hasPrediction || status === 'completed' ? null : delay,
-    updatedAt: hasCurrentTrip ? (response?.observedAt ?? null) : null,
   };
 }
 
@@ -111,15 +144,4 @@ export function getTripStatus({
     return 'cancelled';
   }
   return lastKnown && status === 'cancelled' ? null : status;
-}
-
-function getTrackedVehicle(
-  liveTrip: LiveTrip | null,
-  now: Instant,
-): TrackedVehicle | null {
-  if (!liveTrip?.vehicle || liveTrip.status === 'completed') {
-    return null;
-  }
-  const { vehicle } = liveTrip;
-  return { ...vehicle, isStale: now - vehicle.recordedAt > MAX_LIVE_AGE_MS };
 }

@@ -11,9 +11,10 @@ import {
   NO_LIVE_DATA,
 } from '../../../dev/fixtures/buildService';
 import { T1 } from '../../../dev/fixtures/sampleTrips';
+import { formatSpokenSummary, formatSummaryStatus } from './formatSummary';
 import { NO_PASSENGER_STOPS, type PassengerStops } from './passengerStops';
 import { getTripProgress, type TripLiveData } from './tripProgress';
-import { formatSpokenSummary, getTripSummary } from './tripSummary';
+import { getTripSummary } from './tripSummary';
 
 const service = buildService(T1);
 
@@ -126,6 +127,15 @@ describe('a saved trip', () => {
       progressPercent: 75,
       countdown: 'in 30 min · 1 stop to go',
     });
+  });
+
+  test('keeps the estimate label in its one-line status', () => {
+    const summary = getSummary(buildLastKnownData(5), '11:35', {
+      alighting: 2,
+    });
+    expect(formatSummaryStatus(summary)).toBe(
+      'Estimate · in 30 min · 1 stop to go',
+    );
   });
 
   test('labels the schedule alone as an estimate', () => {

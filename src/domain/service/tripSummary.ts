@@ -1,13 +1,8 @@
-import upperFirst from 'lodash/upperFirst';
 import { getItem } from '../getItem';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
-import {
-  formatPunctualityPhrase,
-  formatSpokenPunctuality,
-} from '../live/formatPunctuality';
 import type { Punctuality } from '../live/punctuality';
 import { formatCount } from '../text/formatCount';
-import { joinMetadata, joinSpokenParts } from '../text/joinText';
+import { joinMetadata } from '../text/joinText';
 import type { Instant } from '../time/calendar';
 import { formatClockTime, formatRelativeDay } from '../time/formatTime';
 import type { RouteLabel } from '../timetable/routeCodes';
@@ -15,11 +10,7 @@ import {
   getDirectionLabel,
   getScheduledDeparture,
 } from '../timetable/tripInstance';
-import {
-  formatCoachName,
-  formatTimeUntil,
-  formatTripStart,
-} from './formatService';
+import { formatTimeUntil, formatTripStart } from './formatService';
 import { getFraction } from './interpolate';
 import { hasPassengerStop, type PassengerStops } from './passengerStops';
 import type { Service } from './service';
@@ -138,34 +129,4 @@ function formatTargetCountdown(
       : formatTimeUntil(time, now),
     stopCount > 0 && `${formatCount(stopCount, 'stop')} ${suffix}`,
   );
-}
-
-/** Returns one line for the badge, the countdown and the note: "5 min late · in 18 min · 2 stops to go". */
-export function formatSummaryStatus({
-  badge,
-  countdown,
-  note,
-}: TripSummary): string {
-  if (note && !countdown) {
-    return note;
-  }
-  const phrase =
-    badge.kind === 'estimate' ? 'estimate' : formatPunctualityPhrase(badge);
-  return joinMetadata(upperFirst(phrase), countdown);
-}
-
-/** Returns the whole card as one phrase. It omits the age, which changes every second. */
-export function formatSpokenSummary(summary: TripSummary): string {
-  const { route, badge } = summary;
-  return joinSpokenParts(
-    formatCoachName(route.code),
-    summary.directionLabel,
-    summary.startText,
-    `${summary.targetLabel} ${summary.targetName}`,
-    summary.relativeDay,
-    summary.clockTime,
-    badge.kind === 'estimate' ? 'estimate' : formatSpokenPunctuality(badge),
-    summary.countdown,
-    summary.note,
-  ).replaceAll(' · ', ', ');
 }
