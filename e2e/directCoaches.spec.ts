@@ -1,6 +1,6 @@
 import { expect, test } from './support/test';
 
-test('finds a direct coach offline and opens it at the boarding stop', async ({
+test('finds a direct coach offline and opens it with both stops marked', async ({
   preview,
   page,
 }) => {
@@ -17,7 +17,10 @@ test('finds a direct coach offline and opens it at the boarding stop', async ({
   await page.getByRole('button', { name: /^Route 10, leaves 10:36/ }).click();
 
   await expect(
-    page.getByRole('button', { name: /^Ferrytoll.*board/i }),
+    page.getByRole('button', { name: /^Ferrytoll.*From here/i }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Perth Broxden.*To here/i }),
   ).toBeVisible();
 });
 

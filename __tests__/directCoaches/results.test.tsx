@@ -37,6 +37,15 @@ test('opens an overnight coach on its own service date', async () => {
   });
 });
 
+test('marks both stops on the Service page', async () => {
+  const app = await renderResults([T1]);
+
+  await app.press(getButton(/leaves 11:00/));
+
+  expect(getButton(/^B, .*From here/i)).toBeOnTheScreen();
+  expect(getButton(/^C, .*To here/i)).toBeOnTheScreen();
+});
+
 test('steps a week forward', async () => {
   const app = await renderResults([{ ...T1, validFrom: '2027-01-22' }]);
 

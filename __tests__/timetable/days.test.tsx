@@ -112,7 +112,7 @@ describe('a trip that starts at 37:15 on the Saturday before a clock change', ()
   test("is one press away in Saturday's timetable", async () => {
     const app = await renderSunday();
 
-    await app.press(screen.getByRole('button', { name: 'Sat 28 Mar' }));
+    await app.press(screen.getByRole('button', { name: 'Show Sat 28 Mar' }));
 
     expect(
       screen.getByRole('button', { name: /^A, leaves 14:15 on Sunday/ }),

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
 import {
@@ -7,7 +8,7 @@ import {
   trackRenders,
 } from '../../dev/testing/trackRenders';
 import { getItem } from '../../src/domain/getItem';
-import { MINUTE_MS } from '../../src/domain/time/durations';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { renderTimetable, TIMETABLE_PATH } from './renderTimetable';
 
 const EXPRESS = buildTrip({ id: 'X1', calls: ['A 09:00', 'C 10:30'] });
@@ -94,6 +95,17 @@ test('re-renders no cell while the clock changes no label', async () => {
   await app.advanceTime(MINUTE_MS, MINUTE_MS);
 
   expect(cellRenders.countRendered()).toBe(0);
+});
+
+test('shows "Route not found" when a refresh removes the open route', async () => {
+  const app = await renderTimetable([T1]);
+  app.server.setFeed(buildFeed({ trips: [{ ...T1, routeId: 'R2' }] }));
+  await app.updatePhone({ isForeground: false });
+  await app.skipTime(DAY_MS + MINUTE_MS);
+
+  await app.updatePhone({ isForeground: true });
+
+  expect(screen.getByText('Route not found')).toBeOnTheScreen();
 });
 
 describe('80 trips with 110 stops', () => {

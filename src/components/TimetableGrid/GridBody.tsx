@@ -24,6 +24,7 @@ const LEGEND = [
   '+1  next day',
   'Tap a column to follow it',
 ];
+const SCROLL_HINT = 'Swipe sideways for more coaches';
 
 /** The fixed stop column beside the scrolling trip columns, above the legend. */
 export function GridBody({
@@ -33,9 +34,10 @@ export function GridBody({
   onTripPress,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { stopColumnWidth, tripColumnWidth } = useColumnLayout(
+  const { stopColumnWidth, tripColumnWidth, viewportWidth } = useColumnLayout(
     grid.columns.length,
   );
+  const isScrollable = tripColumnWidth * grid.columns.length > viewportWidth;
   const { rowLayouts, setRowHeight } = useRowLayouts(grid.rows);
   const renderedRows = rowLayouts.filter(
     ({ top, height }) =>
@@ -66,7 +68,7 @@ export function GridBody({
         />
       </View>
       <View aria-hidden style={styles.legend}>
-        {LEGEND.map(text => (
+        {(isScrollable ? [...LEGEND, SCROLL_HINT] : LEGEND).map(text => (
           <ThemedText key={text} variant="metadata" color="textMuted">
             {text}
           </ThemedText>

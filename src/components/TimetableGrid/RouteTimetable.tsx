@@ -17,7 +17,7 @@ import { DayPicker } from '../Days/DayPicker';
 import { NoCoachesState } from '../Days/NoCoachesState';
 import { DirectionHeading } from '../Routes/DirectionHeading';
 import { OutOfDateState } from '../Timetable/OutOfDateState';
-import { EarlierServiceBanners } from './EarlierServiceBanners';
+import { EarlierServiceLinks } from './EarlierServiceLinks';
 import { GridBody } from './GridBody';
 import { GridHeader } from './GridHeader';
 import { useRenderWindow } from './useRenderWindow';
@@ -64,10 +64,7 @@ export function RouteTimetable({
           detail={formatShortDate(date)}
         />
         <DayPicker selectedDate={date} onSelect={onSelectDate} />
-        <EarlierServiceBanners
-          earlierServices={day.earlierServices}
-          onSelectDate={onSelectDate}
-        />
+        <EarlierServiceLinks day={day} onSelectDate={onSelectDate} />
       </View>
       <View>
         {day.kind === 'grid' && (

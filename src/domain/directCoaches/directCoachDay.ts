@@ -45,7 +45,7 @@ export function getDirectCoachDay(
     coach => isToday && hasTimePassed(coach, now),
   );
   const createResult = (coach: DirectCoach) =>
-    createDirectCoachResult(timetable, coach, date, coach === lastCoach);
+    createDirectCoachResult(timetable, coach, date, coach === lastCoach, now);
 
   function getGap(): DirectCoachGap {
     if (!isReachable(timetable, stops)) {

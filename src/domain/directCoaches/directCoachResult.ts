@@ -3,13 +3,14 @@ import {
   getDatedTime,
   type DatedTime,
 } from '../days/datedTime';
+import { getTimingFields } from '../departures/boardEntry';
 import { getItem } from '../getItem';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
 import { formatSpokenPunctuality } from '../live/formatPunctuality';
-import { classifyDelay, type Punctuality } from '../live/punctuality';
+import type { Punctuality } from '../live/punctuality';
 import { formatCount } from '../text/formatCount';
 import { joinMetadata, joinSpokenParts } from '../text/joinText';
-import type { IsoDate } from '../time/calendar';
+import type { Instant, IsoDate } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import { formatClockTime, formatDuration } from '../time/formatTime';
 import type { Timetable } from '../timetable/model';
@@ -49,17 +50,16 @@ export function createDirectCoachResult(
   coach: DirectCoach,
   date: IsoDate,
   isLastCoach: boolean,
+  now: Instant,
 ): DirectCoachResult {
-  const { call, toStopIndex, scheduled, expected } = coach;
+  const { call, toStopIndex, scheduled } = coach;
   const arrival = getScheduledArrival(call, toStopIndex);
   const ride = {
     ...getTripInstanceId(call),
     fromSequence: getItem(call.pattern.sequences, call.stopIndex),
     toSequence: getItem(call.pattern.sequences, toStopIndex),
   };
-  const punctuality: Punctuality = coach.isCancelled
-    ? { kind: 'cancelled' }
-    : classifyDelay(expected === null ? null : expected - scheduled);
+  const { punctuality } = getTimingFields(coach, now, timeZone);
   return {
     key: `${ride.fromSequence}/${getTripInstanceKey(ride)}`,
     ride,

@@ -1,16 +1,13 @@
 import { useCallback } from 'react';
-import { SwapDirectionButton } from '../../components/Routes/SwapDirectionButton';
+import { RouteDirectionLayout } from '../../components/Routes/RouteDirectionLayout';
 import { RouteDirectionSkeleton } from '../../components/skeletons/RouteDirectionSkeleton';
-import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { RouteTimetable } from '../../components/TimetableGrid/RouteTimetable';
 import { NotFoundState } from '../../components/ui/NotFoundState';
-import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { isIsoDate } from '../../domain/time/calendar';
 import {
   getTripInstanceId,
   type TripInstance,
 } from '../../domain/timetable/tripInstance';
-import { useRouteDirection } from '../../hooks/useRouteDirection';
 import { useToday } from '../../hooks/useToday';
 import type { RootScreenProps } from '../screenParams';
 
@@ -18,7 +15,6 @@ export function TimetableScreen({
   navigation,
   route: { params },
 }: RootScreenProps<'Timetable'>) {
-  const routeDirection = useRouteDirection(params);
   const today = useToday();
   const selectedDate = params.date ?? today;
   const openService = useCallback(
@@ -27,18 +23,15 @@ export function TimetableScreen({
     [navigation],
   );
   return (
-    <ScreenLayout
+    <RouteDirectionLayout
       title="Timetable"
+      id={params}
+      skeleton={<RouteDirectionSkeleton variant="timetable" />}
       onBack={navigation.goBack}
-      action={
-        <SwapDirectionButton
-          routeDirection={routeDirection}
-          onSwap={directionId => navigation.setParams({ directionId })}
-        />
-      }
+      onSwap={directionId => navigation.setParams({ directionId })}
     >
-      <TimetableGate skeleton={<RouteDirectionSkeleton variant="timetable" />}>
-        {routeDirection && isIsoDate(selectedDate) ? (
+      {routeDirection =>
+        isIsoDate(selectedDate) ? (
           <RouteTimetable
             routeDirection={routeDirection}
             date={selectedDate}
@@ -47,9 +40,9 @@ export function TimetableScreen({
             onFindDirectCoach={() => navigation.navigate('DirectCoaches')}
           />
         ) : (
-          <NotFoundState subject={routeDirection ? 'Page' : 'Route'} />
-        )}
-      </TimetableGate>
-    </ScreenLayout>
+          <NotFoundState subject="Page" />
+        )
+      }
+    </RouteDirectionLayout>
   );
 }
