@@ -10,7 +10,7 @@ import {
 import { createDepartureEntry } from './departureEntry';
 
 /** Most stops have a departure within the first or the second, which avoids scanning a week. */
-const LOOKAHEADS_MS = [3 * HOUR_MS, DAY_MS, 3 * DAY_MS, 7 * DAY_MS];
+const LOOKAHEADS_MS = [12 * HOUR_MS, 2 * DAY_MS, 7 * DAY_MS];
 
 /** Returns the first departure within 7 days that is not cancelled. */
 export function findNextDeparture(
