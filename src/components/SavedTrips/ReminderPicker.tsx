@@ -65,6 +65,7 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
   return (
     <View style={styles.picker}>
       <SectionLabel title={TITLES[stopRole]} />
+      {reminder && <ReminderPermissionBanner />}
       <View
         role="radiogroup"
         aria-label={TITLES[stopRole]}
@@ -89,7 +90,7 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
           />
         ))}
       </View>
-      {reminder && <ReminderPermissionBanner />}
+
       {selectedLead !== undefined && (
         <View accessible aria-live="polite">
           <ThemedText variant="labelStrong">

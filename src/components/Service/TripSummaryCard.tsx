@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { formatSpokenSummary } from '../../domain/service/formatSummary';
 import type { TripSummary } from '../../domain/service/tripSummary';
@@ -21,15 +21,19 @@ interface Props {
   onPress?(): void;
 }
 
+const MIN_WIDE_WINDOW_WIDTH = 375;
+
 export const TripSummaryCard = memo(TripSummaryCardContent);
 
 function TripSummaryCardContent({ summary, onPress }: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
   const growTransition = useStyleTransition('width');
   const { badge, countdown, note, progressPercent, updatedAt } = summary;
-  const isBadgeInHeading = !isLargeText && hasShortHeading(summary);
+  const isBadgeInHeading =
+    !isLargeText && !isNarrow && hasShortHeading(summary);
   const statusBadge = (
     <View>
       {badge.kind === 'estimate' ? (

@@ -83,6 +83,10 @@ describe('a trip that is not saved', () => {
     });
   });
 
+  test('states its length when nothing is known of its progress', () => {
+    expect(getSummary(NO_LIVE_DATA, '10:40').note).toBe('3 stops · 2 h');
+  });
+
   test('has arrived once it is completed', () => {
     const live = buildCurrentData('12:10', { status: 'completed' });
     expect(getSummary(live, '12:10')).toMatchObject({

@@ -4,10 +4,16 @@ import type { Punctuality } from '../live/punctuality';
 import { formatCount } from '../text/formatCount';
 import { joinMetadata } from '../text/joinText';
 import type { Instant } from '../time/calendar';
-import { formatClockTime, formatRelativeDay } from '../time/formatTime';
+import { MINUTE_MS } from '../time/durations';
+import {
+  formatClockTime,
+  formatDuration,
+  formatRelativeDay,
+} from '../time/formatTime';
 import type { RouteLabel } from '../timetable/routeCodes';
 import {
   getDirectionLabel,
+  getScheduledArrival,
   getScheduledDeparture,
 } from '../timetable/tripInstance';
 import { formatTimeUntil, formatTripStart } from './formatService';
@@ -60,6 +66,11 @@ export function getTripSummary(
   // Only a saved trip shows estimates; any other reverts to scheduled times.
   const isSaved = hasPassengerStop(savedStops);
   const time = isSaved ? times.estimated : getDisplayedTime(times);
+  const note = formatSummaryNote(
+    progress,
+    isSaved && progress.isEstimate,
+    timeZone,
+  );
   const hasCountdown =
     status !== 'cancelled' &&
     (isSaved || !progress.isEstimate || target.kind === 'first');
@@ -84,7 +95,7 @@ export function getTripSummary(
     countdown: hasCountdown
       ? formatTargetCountdown(target, time, progress.isEstimate, now)
       : null,
-    note: formatSummaryNote(progress, isSaved && progress.isEstimate, timeZone),
+    note: note ?? (hasCountdown ? null : formatTripLength(service)),
     updatedAt: progress.updatedAt,
   };
 }
@@ -101,6 +112,17 @@ export function formatSummaryNote(
     return formatLastKnownDelay(lastKnownDelay, timeZone);
   }
   return isEstimate ? 'Estimate from the timetable' : null;
+}
+
+/** Returns "8 stops · 2 h 10 min". */
+function formatTripLength({ instance, stops }: Service): string {
+  const durationMs =
+    getScheduledArrival(instance, stops.length - 1) -
+    getScheduledDeparture(instance, 0);
+  return joinMetadata(
+    formatCount(stops.length, 'stop'),
+    formatDuration(durationMs / MINUTE_MS),
+  );
 }
 
 function getProgressPercent({ path }: Service, target: SummaryTarget): number {
