@@ -14,8 +14,9 @@ let client: FeedClient;
 
 // axios selects its adapter at import; the phone has React Native's XMLHttpRequest.
 beforeAll(() => {
-  globalThis.XMLHttpRequest =
-    require('react-native/Libraries/Network/XMLHttpRequest').default;
+  globalThis.XMLHttpRequest = jest.requireActual(
+    'react-native/Libraries/Network/XMLHttpRequest',
+  ).default;
   const { createFeedClient } = require('../../src/api/createFeedClient');
   client = createFeedClient('https://feed.example/v1/', () => NOW);
 });

@@ -84,7 +84,7 @@ describe('unreadable value', () => {
   ])('%s', (_, text) => {
     it.each([
       ['manifest', 'stops/A'],
-      ['generation/1/stops', 'stops/A'],
+      ['generation/1/stops/0', 'stops/A'],
       ['generation/1/routes', 'stops/A'],
       [SCHEDULE_KEY, 'stops/A'],
       ['generation/1/tripIds', 'trips/T1/2027-01-15'],

@@ -1,9 +1,9 @@
 import type { AxiosInstance, AxiosProgressEvent, AxiosResponse } from 'axios';
 import { FeedError } from '../domain/feed/feedError';
+import { BYTES_PER_MEGABYTE } from '../domain/feed/model';
 import { SECOND_MS } from '../domain/time/durations';
 
 const TIMEOUT_SECONDS = 10;
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 export interface RequestLimits {
   maxMegabytes: number;

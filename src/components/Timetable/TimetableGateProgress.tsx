@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { BYTES_PER_MEGABYTE } from '../../domain/feed/model';
 import { useStyleTransition } from '../../hooks/useStyleTransition';
 import { useTimetableState } from '../../hooks/useTimetable';
 import type { TimetableState } from '../../persistence/timetable/timetableState';
@@ -41,7 +42,7 @@ function formatProgress({ progress }: TimetableState): string {
   if (progress?.phase === 'converting') {
     return 'Preparing the timetable…';
   }
-  const megabytes = (progress?.receivedBytes ?? 0) / 1_000_000;
+  const megabytes = (progress?.receivedBytes ?? 0) / BYTES_PER_MEGABYTE;
   return megabytes < 0.1
     ? 'Downloading the timetable…'
     : `Downloading the timetable… ${megabytes.toFixed(1)} MB`;

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { buildFeed, type FeedOptions } from '../../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../../dev/fixtures/buildRecords';
 import { buildTimetable } from '../../../dev/fixtures/buildTimetable';
@@ -22,6 +23,14 @@ describe('stops', () => {
       'Perth',
       'Perth Broxden',
     ]);
+  });
+
+  it('keeps the order of more stops than one stored page holds', () => {
+    const stopIds = times(2001, index => String(10_000 + index));
+
+    const { stops } = convert({ stops: stopIds.map(id => ({ id })) });
+
+    expect(stops.map(stop => stop.id)).toEqual(stopIds);
   });
 
   it('names a stop without a name by its code, else its id', () => {

@@ -52,9 +52,13 @@ export function* convertFeed(
   });
   yield* runSubtask(0.7, 0.9, routeTask);
 
-  const stops = yield* runSubtask(0.9, 1, convertStops(records.stops, routes));
-  yield 1;
-  const summary = summarizeFeed(stops, routes, skippedRecordCount);
+  const stops = yield* runSubtask(
+    0.9,
+    0.99,
+    convertStops(records.stops, routes),
+  );
+  const summaryTask = summarizeFeed(stops, routes, skippedRecordCount);
+  const summary = yield* runSubtask(0.99, 1, summaryTask);
   return { stops, routes, summary };
 }
 

@@ -7,6 +7,8 @@ import type {
   Stop,
 } from '../timetable/model';
 
+export const BYTES_PER_MEGABYTE = 1_000_000;
+
 export const COLLECTION_NAMES = ['stops', 'routes', 'trips'] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
 

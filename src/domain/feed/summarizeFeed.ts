@@ -1,32 +1,44 @@
-import max from 'lodash/max';
-import min from 'lodash/min';
 import { getBounds } from '../geo/coordinates';
+import type { IsoDate } from '../time/calendar';
 import type { Stop } from '../timetable/model';
 import { FeedError } from './feedError';
 import type { ConvertedRoute, FeedSummary } from './model';
+import { visitItems, type Task } from './task';
 
 /** The validity of a feed without trips, which makes every date out of date. */
 const EPOCH_DATE = '1970-01-01';
 
-export function summarizeFeed(
+export function* summarizeFeed(
   stops: Stop[],
   routes: ConvertedRoute[],
   skippedRecordCount: number,
-): FeedSummary {
+): Task<FeedSummary> {
+  let firstValidDate: IsoDate | undefined;
+  let lastValidDate = EPOCH_DATE;
+  let maxScheduledMinutes = 0;
+  yield* visitItems(routes, ({ schedule }) => {
+    for (const trip of schedule.patterns.flatMap(pattern => pattern.trips)) {
+      if (!firstValidDate || trip.validFrom < firstValidDate) {
+        firstValidDate = trip.validFrom;
+      }
+      if (trip.validTo > lastValidDate) {
+        lastValidDate = trip.validTo;
+      }
+      const lastMinutes = trip.departureMinutes.at(-1) ?? 0;
+      maxScheduledMinutes = Math.max(maxScheduledMinutes, lastMinutes);
+    }
+  });
+
   const servedStops = stops.filter(stop => stop.routeIds.length > 0);
   const bounds = getBounds(servedStops) ?? getBounds(stops);
   if (!bounds) {
     throw new FeedError('invalidResponse', 'stops has no valid record');
   }
-  const trips = routes.flatMap(({ schedule }) =>
-    schedule.patterns.flatMap(pattern => pattern.trips),
-  );
   return {
     bounds,
-    firstValidDate: min(trips.map(trip => trip.validFrom)) ?? EPOCH_DATE,
-    lastValidDate: max(trips.map(trip => trip.validTo)) ?? EPOCH_DATE,
-    maxScheduledMinutes:
-      max(trips.map(trip => trip.departureMinutes.at(-1))) ?? 0,
+    firstValidDate: firstValidDate ?? EPOCH_DATE,
+    lastValidDate,
+    maxScheduledMinutes,
     skippedRecordCount,
   };
 }

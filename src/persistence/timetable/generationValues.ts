@@ -22,7 +22,8 @@ export function getGenerationValues(generation: number) {
   }
 
   return {
-    stops: describeValue('stops', stopsFormat),
+    stopPage: (pageIndex: number) =>
+      describeValue(`stops/${pageIndex}`, stopsFormat),
     routes: describeValue('routes', routesFormat),
     /** The trip ids of each route, in the order of `routes`. */
     tripIds: describeValue('tripIds', tripIdsFormat),

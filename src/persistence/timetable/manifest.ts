@@ -20,6 +20,7 @@ export interface CacheMeta {
 /** Points to the current generation. A refresh writes it last, which commits the refresh. */
 export interface Manifest {
   generation: number;
+  stopPageCount: number;
   /** The base URL that issued the ETags. */
   feedUrl: string;
   cacheMeta: CacheMeta[];
@@ -31,6 +32,7 @@ const requiredString = string().required();
 
 const manifestSchema = object({
   generation: requiredNumber.integer(),
+  stopPageCount: requiredNumber.integer().positive(),
   feedUrl: requiredString,
   cacheMeta: array(
     object({

@@ -5,6 +5,7 @@ import type { Coordinates } from '../../domain/geo/coordinates';
 import type {
   DirectionId,
   ScheduledTrip,
+  Stop,
   Timetable,
 } from '../../domain/timetable/model';
 import type { KeyValueStore } from '../keyValueStore';
@@ -31,7 +32,7 @@ export function openTimetable(
   { timeZone, onUnreadable }: OpenOptions,
 ): Timetable | null {
   const values = getGenerationValues(manifest.generation);
-  const stops = readValue(store, values.stops);
+  const stops = readStops(store, manifest);
   const routes = readValue(store, values.routes);
   if (!stops || !routes) {
     return null;
@@ -94,6 +95,19 @@ export function openTimetable(
     getShape,
   };
   return timetable;
+}
+
+function readStops(store: KeyValueStore, manifest: Manifest): Stop[] | null {
+  const values = getGenerationValues(manifest.generation);
+  const stops: Stop[] = [];
+  for (let pageIndex = 0; pageIndex < manifest.stopPageCount; pageIndex++) {
+    const page = readValue(store, values.stopPage(pageIndex));
+    if (!page) {
+      return null;
+    }
+    stops.push(...page);
+  }
+  return stops;
 }
 
 function readValue<Value>(

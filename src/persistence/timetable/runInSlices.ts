@@ -12,9 +12,10 @@ export async function runInSlices<Result>(
   let sliceStart = Date.now();
   let step = task.next();
   while (!step.done) {
+    // The absolute value ends the slice when the clock is set back.
     if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
       onProgress(step.value);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       if (signal.aborted) {
         throw new FeedError('aborted', 'The task was aborted by the caller');
       }
@@ -22,5 +23,11 @@ export async function runInSlices<Result>(
     }
     step = task.next();
   }
+  // The caller's next work starts in a slice of its own.
+  await yieldToEventLoop();
   return step.value;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
 }

@@ -1,5 +1,7 @@
+import chunk from 'lodash/chunk';
 import type { ConvertedFeed, ConvertedRoute } from '../../domain/feed/model';
-import { visitItems, type Task } from '../../domain/feed/task';
+import { runSubtask, visitItems, type Task } from '../../domain/feed/task';
+import type { Stop } from '../../domain/timetable/model';
 import type { KeyValueStore } from '../keyValueStore';
 import { writeVersionedValue } from '../versionedValue';
 import {
@@ -14,6 +16,9 @@ import {
   type Manifest,
 } from './manifest';
 import { encodeSchedule } from './scheduleEncoding';
+
+/** Serializing all stops of a large feed at once would block the UI for several frames. */
+const STOPS_PER_PAGE = 2000;
 
 export type FeedSource = Pick<Manifest, 'feedUrl' | 'cacheMeta'>;
 
@@ -34,6 +39,10 @@ export function* writeGeneration(
     writeVersionedValue(store, key, format, data);
   }
 
+  function writeStopPage(stops: Stop[], pageIndex: number) {
+    writeValue(values.stopPage(pageIndex), stops);
+  }
+
   function writeRoute({ route, schedule, shapes }: ConvertedRoute) {
     writeValue(values.schedule(route.id), encodeSchedule(schedule));
     for (const { directionId, shape } of shapes) {
@@ -43,16 +52,21 @@ export function* writeGeneration(
 
   removeUnusedValues(store, previousManifest);
   try {
-    yield 0;
-    writeValue(values.stops, feed.stops);
-    yield 0;
+    const stopPages = chunk(feed.stops, STOPS_PER_PAGE);
+    yield* runSubtask(0, 0.1, visitItems(stopPages, writeStopPage));
+    yield 0.1;
     writeValue(
       values.routes,
       feed.routes.map(({ route }) => route),
     );
     writeValue(values.tripIds, feed.routes.map(listTripIds));
-    yield* visitItems(feed.routes, writeRoute);
-    const manifest = { generation, ...source, summary: feed.summary };
+    yield* runSubtask(0.1, 1, visitItems(feed.routes, writeRoute));
+    const manifest = {
+      generation,
+      stopPageCount: stopPages.length,
+      ...source,
+      summary: feed.summary,
+    };
     writeManifest(store, manifest);
     return manifest;
   } catch (error) {
