@@ -27,11 +27,19 @@ export function listStopCalls(
 ): StopCall[] {
   const { maxScheduledMinutes, timeZone } = timetable;
   const serviceDays = listServiceDays(range, maxScheduledMinutes, timeZone);
+  const firstDate = serviceDays[0]?.date;
+  const lastDate = serviceDays.at(-1)?.date;
+  if (!firstDate || !lastDate) {
+    return [];
+  }
   const calls: StopCall[] = [];
   for (const route of listStopRoutes(timetable, stop)) {
     for (const pattern of timetable.getRouteSchedule(route.id).patterns) {
       for (const stopIndex of listCallIndexes(pattern, stop.id, kind)) {
         for (const trip of pattern.trips) {
+          if (trip.validTo < firstDate || trip.validFrom > lastDate) {
+            continue;
+          }
           const minutes = getItem(
             kind === 'arrival' ? trip.arrivalMinutes : trip.departureMinutes,
             stopIndex,
