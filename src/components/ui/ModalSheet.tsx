@@ -5,11 +5,12 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -44,38 +45,54 @@ export function ModalSheet({
     [navigation, onClose],
   );
 
+  const hideSheet = () => sheetRef.current?.hide();
+
+  // The library's own modal cannot be given an accessible name.
   return (
-    <ActionSheet
-      ref={sheetRef}
-      gestureEnabled
-      animated={!isMotionReduced}
-      defaultOverlayOpacity={0.45}
-      backdropProps={{ accessible: false, focusable: false }}
-      containerStyle={styles.sheet}
-      indicatorStyle={styles.indicator}
-      onClose={onClose}
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={hideSheet}
     >
-      <View style={styles.header} onAccessibilityEscape={onClose}>
-        {leading}
-        <View style={styles.titles}>
-          <ThemedText role="heading" variant="header" numberOfLines={3}>
-            {title}
-          </ThemedText>
-          {subtitle ? (
-            <ThemedText variant="metadataName" color="textMuted">
-              {subtitle}
-            </ThemedText>
-          ) : null}
-        </View>
-        <IconButton
-          icon="close"
-          label="Close"
-          color="textMuted"
-          onPress={() => sheetRef.current?.hide()}
-        />
-      </View>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
-    </ActionSheet>
+      <GestureHandlerRootView>
+        <ActionSheet
+          isModal={false}
+          ref={sheetRef}
+          gestureEnabled
+          animated={!isMotionReduced}
+          defaultOverlayOpacity={0.45}
+          backdropProps={{ accessible: false, focusable: false }}
+          containerStyle={styles.sheet}
+          indicatorStyle={styles.indicator}
+          onClose={onClose}
+        >
+          <View style={styles.header} onAccessibilityEscape={onClose}>
+            {leading}
+            <View style={styles.titles}>
+              <ThemedText role="heading" variant="header" numberOfLines={3}>
+                {title}
+              </ThemedText>
+              {subtitle ? (
+                <ThemedText variant="metadataName" color="textMuted">
+                  {subtitle}
+                </ThemedText>
+              ) : null}
+            </View>
+            <IconButton
+              icon="close"
+              label="Close"
+              color="textMuted"
+              onPress={hideSheet}
+            />
+          </View>
+          <ScrollView contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </ActionSheet>
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
 
