@@ -145,6 +145,16 @@ const phoneRuntimeRules = {
 module.exports = [
   { ignores: ['android/', 'ios/', 'coverage/', 'test-results/'] },
   ...reactNativeConfig,
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      // Allows `const Row = memo(function Row() {})`.
+      '@typescript-eslint/no-shadow': [
+        'warn',
+        { ignoreOnInitialization: true },
+      ],
+    },
+  },
   restrictImports(['index.js', 'src/platform/**'], []),
   restrictImports(['App.tsx'], platformPatterns),
   ...layerRules,
