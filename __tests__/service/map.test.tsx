@@ -48,7 +48,7 @@ test('acceptance 7: the marker moves to a new position with the next 15 s poll',
 
 test('acceptance 8: a position that is 6 minutes old is grey and labelled "last seen"', async () => {
   await openMap({ switches: { vehicleAgeSeconds: 360 } });
-  expect(getVehicleFill()).toBe('#5B6372');
+  expect(getVehicleFill()).toBe('#6B7280');
   expect(
     within(getMarkerElement('Coach')).getByText('last seen 10:24'),
   ).toBeOnTheScreen();

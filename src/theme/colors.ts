@@ -28,7 +28,7 @@ export const lightColors = {
   link: '#1D4ED8',
   onRoute: '#FFFFFF',
   /** A vehicle whose position is out of date; carries `onRoute` text. */
-  staleVehicle: '#5B6372',
+  staleVehicle: '#6B7280',
   destructive: '#B91C1C',
   onDestructive: '#FFFFFF',
   successFill: '#DCFCE7',

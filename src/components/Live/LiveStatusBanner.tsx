@@ -6,6 +6,7 @@ import { MessageBanner } from '../ui/MessageBanner';
 interface Props {
   banner: LiveBanner | null;
   onRetry(): Promise<unknown>;
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,7 +28,7 @@ const BANNERS = {
   },
 } as const;
 
-export function LiveStatusBanner({ banner, onRetry, style }: Props) {
+export function LiveStatusBanner({ banner, onRetry, isCompact, style }: Props) {
   const { refreshing, onRefresh } = useManualRefresh(onRetry);
   if (banner === null) {
     return null;
@@ -40,6 +41,7 @@ export function LiveStatusBanner({ banner, onRetry, style }: Props) {
     <MessageBanner
       {...BANNERS[banner]}
       action={banner === 'error' ? retryAction : undefined}
+      isCompact={isCompact}
       style={style}
     />
   );

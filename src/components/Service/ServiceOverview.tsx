@@ -36,7 +36,11 @@ export function ServiceOverview({
   const Summary = isCompact ? CompactTripSummary : TripSummaryCard;
   return (
     <View style={styles.overview}>
-      <LiveStatusBanner banner={live.banner} onRetry={live.refresh} />
+      <LiveStatusBanner
+        banner={live.banner}
+        onRetry={live.refresh}
+        isCompact={isCompact}
+      />
       <Summary summary={summary} />
       <SegmentedControl
         segments={VIEWS}

@@ -4,6 +4,7 @@ import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Tone } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
 import { InlineAction, type LabeledAction } from './InlineAction';
 import { ThemedIcon, type IconName } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -13,32 +14,48 @@ interface Props {
   icon: IconName;
   message: string;
   action?: LabeledAction;
+  /** Limits the text size, for a banner that does not scroll and shares a small screen. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline message that screen readers announce. */
-export function MessageBanner({ tone, icon, message, action, style }: Props) {
+export function MessageBanner({
+  tone,
+  icon,
+  message,
+  action,
+  isCompact = false,
+  style,
+}: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const color = `${tone}Text` as const;
+  const maxFontScale = isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(message);
   return (
     <View
       style={[
         styles.banner,
-        isLargeText && styles.stacked,
+        isLargeText && !isCompact && styles.stacked,
         { backgroundColor: colors[`${tone}Fill`] },
         style,
       ]}
     >
       <View style={styles.content}>
         <ThemedIcon name={icon} size={20} color={color} />
-        <ThemedText color={color} style={styles.message}>
+        <ThemedText
+          maxFontSizeMultiplier={maxFontScale}
+          color={color}
+          style={styles.message}
+        >
           {message}
         </ThemedText>
       </View>
-      {action && <InlineAction {...action} color={color} />}
+      {action && (
+        <InlineAction {...action} maxFontScale={maxFontScale} color={color} />
+      )}
     </View>
   );
 }
