@@ -72,7 +72,7 @@ export const tripSchema: Schema<TripRecord> = object({
 
 /**
  * Returns `record` as `schema` casts it, or undefined when it is invalid. `cast`
- * runs type checks only and takes a third of the time of `validateSync`, so every
+ * runs type checks only and is several times faster than `validateSync`, so every
  * rule of the schemas above is a type check; a `test` or `min` would be ignored.
  */
 export function castRecord<Value>(
