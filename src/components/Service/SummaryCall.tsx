@@ -40,7 +40,7 @@ export function SummaryCall({
           variant={hasSmallName ? 'rowTitleStrong' : 'subtitle'}
           color="onSummary"
           maxFontSizeMultiplier={maxFontScale}
-          numberOfLines={isCompact ? 1 : undefined}
+          numberOfLines={isCompact ? 2 : undefined}
         >
           {targetName}
         </ThemedText>
