@@ -5,7 +5,7 @@ import {
   type UserLocation,
 } from '../../domain/location/userLocation';
 import {
-  formatRouteSummary,
+  formatStopRouteSummary,
   formatSpokenStop,
 } from '../../domain/stops/formatSpokenStop';
 import { isStopServed } from '../../domain/stops/nearestStops';
@@ -43,7 +43,7 @@ function StopRowContent({
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const timetable = useTimetable();
-  const routeSummary = formatRouteSummary(timetable, stop);
+  const routeSummary = formatStopRouteSummary(timetable, stop);
   const details = formatStopDetails(stop);
   const distance = location ? formatDistanceFromUser(location, stop) : null;
   const distanceText = distance !== null && (

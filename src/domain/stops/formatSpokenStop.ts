@@ -14,7 +14,7 @@ const MAX_SPOKEN_ROUTE_COUNT = 5;
  * Returns the text that replaces a row's route codes: the stop has no trips, or
  * the feed gives all its routes one code. Null when the codes are informative.
  */
-export function formatRouteSummary(
+export function formatStopRouteSummary(
   { routes }: Timetable,
   stop: Stop,
 ): string | null {
@@ -35,7 +35,7 @@ export function formatSpokenStop(
   return joinSpokenParts(
     stop.name,
     formatStopDetails(stop),
-    formatRouteSummary(timetable, stop) ??
+    formatStopRouteSummary(timetable, stop) ??
       formatSpokenRoutes(listStopRoutes(timetable, stop)),
     distance && `${distance} away`,
   );
