@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { PressableSurface } from '../components/ui/PressableSurface';
+import { TabList } from '../components/ui/TabList';
 import { ThemedIcon, type IconName } from '../components/ui/ThemedIcon';
 import { ThemedText } from '../components/ui/ThemedText';
 import { useUnreadPostCount } from '../hooks/useUnreadPosts';
@@ -12,7 +13,7 @@ type TabName = keyof MainTabParamList;
 
 const TAB_ICONS: Record<TabName, { selected: IconName; idle: IconName }> = {
   Stops: { selected: 'bus-stop', idle: 'bus-stop' },
-  Routes: { selected: 'sign-direction', idle: 'sign-direction' },
+  Routes: { selected: 'routes', idle: 'routes' },
   Map: { selected: 'map', idle: 'map-outline' },
   Favorites: { selected: 'star', idle: 'star-outline' },
   More: {
@@ -28,7 +29,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useThemedStyles(createStyles);
   const hasUnreadPosts = useUnreadPostCount() > 0;
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const icons = TAB_ICONS[name as TabName];
@@ -68,7 +69,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
           </PressableSurface>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -4,6 +4,7 @@ import { useStyleTransition } from '../../hooks/useStyleTransition';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from './PressableSurface';
+import { TabList } from './TabList';
 import { ThemedText } from './ThemedText';
 
 interface Props<Value> {
@@ -11,6 +12,9 @@ interface Props<Value> {
   selectedValue: Value;
   onSelect(value: Value): void;
 }
+
+/** "Departures" fits half of a 320-point phone at this factor. */
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 export function SegmentedControl<Value extends string>({
   segments,
@@ -24,7 +28,7 @@ export function SegmentedControl<Value extends string>({
   );
   const widthPercent = 100 / segments.length;
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       <Animated.View
         style={[
           styles.thumbSlot,
@@ -50,14 +54,14 @@ export function SegmentedControl<Value extends string>({
             <ThemedText
               variant={isSelected ? 'labelStrong' : 'label'}
               color={isSelected ? 'textPrimary' : 'textSecondary'}
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >
               {label}
             </ThemedText>
           </PressableSurface>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
