@@ -6,7 +6,6 @@ import { MessageBanner } from '../ui/MessageBanner';
 interface Props {
   banner: LiveBanner | null;
   onRetry(): Promise<unknown>;
-  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,7 +27,7 @@ const BANNERS = {
   },
 } as const;
 
-export function LiveStatusBanner({ banner, onRetry, isCompact, style }: Props) {
+export function LiveStatusBanner({ banner, onRetry, style }: Props) {
   const { refreshing, onRefresh } = useManualRefresh(onRetry);
   if (banner === null) {
     return null;
@@ -41,7 +40,6 @@ export function LiveStatusBanner({ banner, onRetry, isCompact, style }: Props) {
     <MessageBanner
       {...BANNERS[banner]}
       action={banner === 'error' ? retryAction : undefined}
-      isCompact={isCompact}
       style={style}
     />
   );

@@ -13,7 +13,6 @@ import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { CardRow } from '../ui/CardRow';
 import { EmptyState } from '../ui/EmptyState';
-import { IconCircle } from '../ui/IconCircle';
 import { KeyboardSpacer } from '../ui/KeyboardSpacer';
 import { SearchField } from '../ui/SearchField';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -44,7 +43,7 @@ export function RouteList({ onRoutePress, onDirectCoachesPress }: Props) {
           variant="filled"
           title="Find a direct coach"
           subtitle="Choose where you start and finish"
-          leading={<IconCircle icon="swap-horizontal" />}
+          icon="swap-horizontal"
           onPress={onDirectCoachesPress}
         />
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../domain/service/tripSummary';
 import type { LiveTripState } from '../../hooks/useLiveTrip';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { LiveStatusBanner } from '../Live/LiveStatusBanner';
@@ -36,11 +37,9 @@ export function ServiceOverview({
   const Summary = isCompact ? CompactTripSummary : TripSummaryCard;
   return (
     <View style={styles.overview}>
-      <LiveStatusBanner
-        banner={live.banner}
-        onRetry={live.refresh}
-        isCompact={isCompact}
-      />
+      <FontScaleLimit>
+        <LiveStatusBanner banner={live.banner} onRetry={live.refresh} />
+      </FontScaleLimit>
       <Summary summary={summary} />
       <SegmentedControl
         segments={VIEWS}

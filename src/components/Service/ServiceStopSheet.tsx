@@ -25,7 +25,6 @@ import { useClockSelector } from '../../hooks/useClockSelector';
 import { ReminderPicker } from '../SavedTrips/ReminderPicker';
 import { useSavedTripActions } from '../SavedTrips/useSavedTripActions';
 import { CardRow } from '../ui/CardRow';
-import { IconCircle } from '../ui/IconCircle';
 import { ModalSheet } from '../ui/ModalSheet';
 import { ThemedText } from '../ui/ThemedText';
 import { StopRoleOption } from './StopRoleOption';
@@ -111,7 +110,7 @@ export function ServiceStopSheet({
       ))}
       <CardRow
         title="Stop details"
-        leading={<IconCircle icon="bus-stop" />}
+        icon="bus-stop"
         onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
       />
     </ModalSheet>

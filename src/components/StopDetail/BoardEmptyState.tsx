@@ -8,7 +8,6 @@ import { useTimetable } from '../../hooks/useTimetable';
 import { OutOfDateState } from '../Timetable/OutOfDateState';
 import { CardRow } from '../ui/CardRow';
 import { EmptyState } from '../ui/EmptyState';
-import { IconCircle } from '../ui/IconCircle';
 import type { EmptyReason } from './boardItems';
 
 interface Props {
@@ -67,7 +66,7 @@ function UnservedStopState({ stop }: Pick<Props, 'stop'>) {
         <CardRow
           title={nearest.stop.name}
           subtitle={`Nearest stop with coaches · ${formatDistance(nearest.distanceMeters)}`}
-          leading={<IconCircle icon="bus-stop" />}
+          icon="bus-stop"
           onPress={() =>
             navigation.dispatch(
               StackActions.push('StopDetail', { stopId: nearest.stop.id }),

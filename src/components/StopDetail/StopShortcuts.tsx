@@ -4,7 +4,6 @@ import type { Stop } from '../../domain/timetable/model';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { CardRow } from '../ui/CardRow';
-import { IconCircle } from '../ui/IconCircle';
 
 interface Props {
   stop: Stop;
@@ -22,7 +21,7 @@ export function StopShortcuts({ stop, onViewTimetable }: Props) {
           variant="filled"
           title="View timetable"
           subtitle="Every coach, day by day"
-          leading={<IconCircle icon="timetable" />}
+          icon="timetable"
           onPress={onViewTimetable}
         />
       )}
@@ -30,7 +29,7 @@ export function StopShortcuts({ stop, onViewTimetable }: Props) {
         variant="filled"
         title="Direct coaches"
         subtitle="Plan a trip from this stop"
-        leading={<IconCircle icon="map-marker-path" />}
+        icon="map-marker-path"
         onPress={() =>
           navigation.navigate('DirectCoaches', { fromStopId: stop.id })
         }

@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from './PressableSurface';
@@ -32,6 +33,7 @@ export function ActionButton({
 }: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const color = variant === 'filled' ? 'onPrimary' : 'primary';
   return (
     <PressableSurface
@@ -44,7 +46,8 @@ export function ActionButton({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <ThemedIcon name={icon} size={20} color={color} />
+        icon &&
+        !isLargeText && <ThemedIcon name={icon} size={20} color={color} />
       )}
       <ThemedText
         variant="rowTitle"

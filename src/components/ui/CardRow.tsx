@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinSpokenParts } from '../../domain/text/joinText';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from './cardStyles';
+import { IconCircle } from './IconCircle';
 import { PressableSurface } from './PressableSurface';
-import { ThemedIcon } from './ThemedIcon';
+import { ThemedIcon, type IconName } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 interface Props {
   title: string;
   subtitle?: string;
-  /** An `IconCircle`, an icon or a route chip. */
+  /** Decorative, so it yields its width to large text. */
+  icon?: IconName;
+  /** Takes the position of `icon`, such as a route chip. */
   leading?: ReactNode;
   /** Stands before the chevron. */
   trailing?: ReactNode;
@@ -25,6 +29,7 @@ interface Props {
 export function CardRow({
   title,
   subtitle,
+  icon,
   leading,
   trailing,
   variant = 'outlined',
@@ -33,12 +38,14 @@ export function CardRow({
 }: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <PressableSurface
       aria-label={spokenLabel ?? joinSpokenParts(title, subtitle)}
       onPress={onPress}
       style={[cardStyles[variant], styles.row]}
     >
+      {icon && !isLargeText && <IconCircle icon={icon} />}
       {leading}
       <View style={styles.text}>
         <ThemedText variant="rowTitle">{title}</ThemedText>

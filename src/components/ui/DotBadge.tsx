@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Tone } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
@@ -15,13 +16,14 @@ const DOT_RADIUS = 3;
 export function DotBadge({ label, tone }: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const dotRadius = DOT_RADIUS * useFontScale();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Fill`] }]}>
-      <Svg width={2 * DOT_RADIUS} height={2 * DOT_RADIUS}>
+      <Svg width={2 * dotRadius} height={2 * dotRadius}>
         <Circle
-          cx={DOT_RADIUS}
-          cy={DOT_RADIUS}
-          r={DOT_RADIUS}
+          cx={dotRadius}
+          cy={dotRadius}
+          r={dotRadius}
           fill={colors[`${tone}Text`]}
         />
       </Svg>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { ActionButton } from './ActionButton';
@@ -7,6 +8,7 @@ import { ThemedIcon, type IconName } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 
 export interface EmptyStateProps {
+  /** Omitted with large text, where it would push the action off the screen. */
   icon: IconName;
   title: string;
   description?: string;
@@ -21,16 +23,22 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View style={styles.iconCircle}>
-        <ThemedIcon name={icon} size={32} color="primary" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.iconCircle}>
+          <ThemedIcon name={icon} size={32} color="primary" />
+        </View>
+      )}
       <ThemedText role="heading" variant="header" style={styles.text}>
         {title}
       </ThemedText>
       {description !== undefined && (
-        <ThemedText color="textMuted" style={styles.text}>
+        <ThemedText
+          color="textMuted"
+          style={[styles.text, !isLargeText && styles.description]}
+        >
           {description}
         </ThemedText>
       )}
@@ -57,5 +65,6 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       backgroundColor: colors.track,
     },
     text: { maxWidth: '100%', textAlign: 'center' },
+    description: { width: 280 },
     button: { marginTop: space.gutter },
   });

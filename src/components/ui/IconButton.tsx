@@ -11,19 +11,31 @@ interface Props {
   label: string;
   onPress(): void;
   color?: ColorName;
+  iconSize?: number;
   isDisabled?: boolean;
+  isSelected?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, isDisabled }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  iconSize,
+  isDisabled,
+  isSelected,
+}: Props) {
   const styles = useThemedStyles(createStyles);
   return (
     <PressableSurface
       aria-label={label}
+      // ARIA does not allow `aria-selected` on a button; phones announce this state.
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={onPress}
       style={styles.button}
     >
-      <ThemedIcon name={icon} color={color} />
+      <ThemedIcon name={icon} size={iconSize} color={color} />
     </PressableSurface>
   );
 }

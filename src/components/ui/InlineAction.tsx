@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_FONT_SCALE } from '../../theme/typography';
 import { PressableSurface } from './PressableSurface';
 import { ThemedText } from './ThemedText';
 
@@ -13,25 +12,14 @@ export interface LabeledAction {
 
 interface Props extends LabeledAction {
   color: ColorName;
-  maxFontScale?: number;
 }
 
 /** The underlined action of a banner or a notice. */
-export function InlineAction({
-  label,
-  onPress,
-  color,
-  maxFontScale = MAX_FONT_SCALE,
-}: Props) {
+export function InlineAction({ label, onPress, color }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
     <PressableSurface onPress={onPress} style={styles.action}>
-      <ThemedText
-        variant="labelStrong"
-        color={color}
-        maxFontSizeMultiplier={maxFontScale}
-        style={styles.label}
-      >
+      <ThemedText variant="labelStrong" color={color} style={styles.label}>
         {label}
       </ThemedText>
     </PressableSurface>

@@ -4,7 +4,6 @@ import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Tone } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
 import { InlineAction, type LabeledAction } from './InlineAction';
 import { ThemedIcon, type IconName } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
@@ -14,48 +13,32 @@ interface Props {
   icon: IconName;
   message: string;
   action?: LabeledAction;
-  /** Limits the text size, for a banner that does not scroll and shares a small screen. */
-  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** An inline message that screen readers announce. */
-export function MessageBanner({
-  tone,
-  icon,
-  message,
-  action,
-  isCompact = false,
-  style,
-}: Props) {
+export function MessageBanner({ tone, icon, message, action, style }: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const color = `${tone}Text` as const;
-  const maxFontScale = isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
   useAnnouncement(message);
   return (
     <View
       style={[
         styles.banner,
-        isLargeText && !isCompact && styles.stacked,
+        isLargeText && styles.stacked,
         { backgroundColor: colors[`${tone}Fill`] },
         style,
       ]}
     >
       <View style={styles.content}>
         <ThemedIcon name={icon} size={20} color={color} />
-        <ThemedText
-          maxFontSizeMultiplier={maxFontScale}
-          color={color}
-          style={styles.message}
-        >
+        <ThemedText color={color} style={styles.message}>
           {message}
         </ThemedText>
       </View>
-      {action && (
-        <InlineAction {...action} maxFontScale={maxFontScale} color={color} />
-      )}
+      {action && <InlineAction {...action} color={color} />}
     </View>
   );
 }

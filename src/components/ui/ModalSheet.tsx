@@ -12,8 +12,11 @@ import ActionSheet, {
 } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
@@ -25,7 +28,7 @@ interface Props {
   onClose(): void;
 }
 
-/** A bottom sheet that is open while it is mounted. Its content scrolls. */
+/** A bottom sheet that is open while it is mounted. Its content scrolls, so it lifts an outer `FontScaleLimit`. */
 export function ModalSheet({
   title,
   subtitle,
@@ -36,6 +39,7 @@ export function ModalSheet({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
+  const isShortWindow = useIsShortWindow();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => sheetRef.current?.show(), []);
@@ -56,9 +60,14 @@ export function ModalSheet({
       aria-label={title}
       onRequestClose={hideSheet}
     >
-      <GestureHandlerRootView>
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+      >
         <ActionSheet
           isModal={false}
+          // The Modal handles Back. The library's listener outlives an unmount and would consume later presses.
+          closeOnPressBack={false}
           ref={sheetRef}
           gestureEnabled
           animated={!isMotionReduced}
@@ -68,18 +77,22 @@ export function ModalSheet({
           indicatorStyle={styles.indicator}
           onClose={onClose}
         >
-          <View style={styles.header} onAccessibilityEscape={onClose}>
+          <View style={styles.header}>
             {leading}
-            <View style={styles.titles}>
-              <ThemedText role="heading" variant="header" numberOfLines={3}>
-                {title}
-              </ThemedText>
-              {subtitle ? (
-                <ThemedText variant="metadataName" color="textMuted">
-                  {subtitle}
+            <FontScaleLimit
+              maxScale={isShortWindow ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
+            >
+              <View style={styles.titles}>
+                <ThemedText role="heading" variant="header" numberOfLines={3}>
+                  {title}
                 </ThemedText>
-              ) : null}
-            </View>
+                {subtitle ? (
+                  <ThemedText variant="metadataName" color="textMuted">
+                    {subtitle}
+                  </ThemedText>
+                ) : null}
+              </View>
+            </FontScaleLimit>
             <IconButton
               icon="close"
               label="Close"
@@ -88,7 +101,9 @@ export function ModalSheet({
             />
           </View>
           <ScrollView contentContainerStyle={styles.content}>
-            {children}
+            <FontScaleLimit maxScale={MAX_FONT_SCALE}>
+              {children}
+            </FontScaleLimit>
           </ScrollView>
         </ActionSheet>
       </GestureHandlerRootView>

@@ -4,19 +4,23 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { SCREEN_HEADER_HEIGHT } from './ScreenHeader';
 import { ThemedText } from './ThemedText';
 
-/** Displays the notices of `showNotice` at the top of the screen. */
+/** Displays the notices of `showNotice` below the header, whose buttons stay usable. */
 export function NoticeHost() {
   const isMotionReduced = useReducedMotion();
   return (
-    <FlashMessage
-      position="top"
-      animated={!isMotionReduced}
-      MessageComponent={NoticeCard}
-    />
+    <FontScaleLimit>
+      <FlashMessage
+        position="top"
+        animated={!isMotionReduced}
+        MessageComponent={NoticeCard}
+      />
+    </FontScaleLimit>
   );
 }
 
@@ -24,7 +28,7 @@ function NoticeCard({ message, renderAfterContent }: MessageComponentProps) {
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.card, { marginTop: top }]}>
+    <View style={[styles.card, { marginTop: top + SCREEN_HEADER_HEIGHT }]}>
       <View style={styles.text}>
         <ThemedText variant="rowTitle" color="onPrimary">
           {message.message}
@@ -43,7 +47,6 @@ function NoticeCard({ message, renderAfterContent }: MessageComponentProps) {
 const createStyles = ({ colors, floatingShadow, radius, space }: Theme) =>
   StyleSheet.create({
     card: {
-      top: space.xs,
       flexDirection: 'row',
       alignItems: 'center',
       marginHorizontal: space.md,

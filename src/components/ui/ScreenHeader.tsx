@@ -14,13 +14,20 @@ export interface ScreenHeaderProps {
   action?: ReactNode;
 }
 
+export const SCREEN_HEADER_HEIGHT = 52;
+
 export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         {onBack && (
-          <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+          <IconButton
+            icon="chevron-left"
+            iconSize={30}
+            label="Back"
+            onPress={onBack}
+          />
         )}
       </View>
       <ThemedText
@@ -42,7 +49,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
 const createStyles = ({ space, touchTarget }: Theme) =>
   StyleSheet.create({
     header: {
-      minHeight: touchTarget + space.xs,
+      minHeight: SCREEN_HEADER_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
       paddingHorizontal: space.xs,

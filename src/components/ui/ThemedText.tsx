@@ -1,7 +1,8 @@
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
+import { useMaxFontScale } from '../../theme/FontScaleLimit';
 import { useTheme } from '../../theme/ThemeContext';
-import { MAX_FONT_SCALE, type TextVariant } from '../../theme/typography';
+import type { TextVariant } from '../../theme/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -15,9 +16,10 @@ export function ThemedText({
   ...textProps
 }: Props) {
   const { colors, typography } = useTheme();
+  const maxFontScale = useMaxFontScale();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], { color: colors[color] }, style]}
       {...textProps}
     />

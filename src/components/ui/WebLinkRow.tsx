@@ -21,12 +21,7 @@ export function WebLinkRow({ label, onPress }: Props) {
       style={styles.row}
     >
       <ThemedIcon name="open-in-new" size={18} color="link" />
-      <ThemedText
-        variant="label"
-        color="link"
-        numberOfLines={2}
-        style={styles.label}
-      >
+      <ThemedText variant="label" color="link" style={styles.label}>
         {label}
       </ThemedText>
     </PressableSurface>
@@ -40,6 +35,7 @@ const createStyles = ({ space, touchTarget }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.sm,
+      paddingVertical: space.sm,
     },
-    label: { flex: 1 },
+    label: { flex: 1, minWidth: 0 },
   });

@@ -2,7 +2,6 @@ import { PrivacyCard } from '../../components/About/PrivacyCard';
 import { TimetableDataCard } from '../../components/About/TimetableDataCard';
 import { BrandCard } from '../../components/More/BrandCard';
 import { CardRow } from '../../components/ui/CardRow';
-import { IconCircle } from '../../components/ui/IconCircle';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { SectionLabel } from '../../components/ui/SectionLabel';
@@ -25,7 +24,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>) {
           variant="filled"
           title="Licences"
           subtitle="Open-source software and fonts"
-          leading={<IconCircle icon="license" />}
+          icon="license"
           onPress={() => navigation.navigate('Licences')}
         />
       </ScreenScrollView>

@@ -1,7 +1,6 @@
 import { BrandCard } from '../../components/More/BrandCard';
 import { UnreadBadge } from '../../components/More/UnreadBadge';
 import { CardRow } from '../../components/ui/CardRow';
-import { IconCircle } from '../../components/ui/IconCircle';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { ScreenScrollView } from '../../components/ui/ScreenScrollView';
 import { useUnreadPostCount } from '../../hooks/useUnreadPosts';
@@ -19,7 +18,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           title="News"
           subtitle="Service updates"
           spokenLabel={hasUnreadPosts ? `News, ${unreadCount} new` : undefined}
-          leading={<IconCircle icon="newspaper-variant-outline" />}
+          icon="newspaper-variant-outline"
           trailing={hasUnreadPosts && <UnreadBadge count={unreadCount} />}
           onPress={() => navigation.navigate('News')}
         />
@@ -27,14 +26,14 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           variant="filled"
           title="Help"
           subtitle="Search, live times, offline use"
-          leading={<IconCircle icon="help-circle-outline" />}
+          icon="help-circle-outline"
           onPress={() => navigation.navigate('Help')}
         />
         <CardRow
           variant="filled"
           title="About"
           subtitle="Version, timetable data, privacy"
-          leading={<IconCircle icon="information-outline" />}
+          icon="information-outline"
           onPress={() => navigation.navigate('About')}
         />
       </ScreenScrollView>
