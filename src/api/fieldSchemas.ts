@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import { mixed, type Schema } from 'yup';
+import { mixed, object, type ObjectShape, type Schema } from 'yup';
 import { FeedError } from '../domain/feed/feedError';
 import {
   isLatitude,
@@ -73,19 +73,35 @@ function parseTimestamp(value: unknown, timeZone: string): Instant {
     : moment.tz(value, moment.ISO_8601, timeZone).valueOf();
 }
 
+/**
+ * Returns an object schema that ignores unknown fields. yup's own `stripUnknown`
+ * throws for a field named like a member of Object.prototype, such as `constructor`.
+ */
+export function createRecordSchema<Shape extends ObjectShape>(shape: Shape) {
+  const fieldNames = Object.keys(shape);
+  return object(shape).transform(
+    value => value && pickFields(value, fieldNames),
+  );
+}
+
+/** lodash's `pick` parses each name as a path, which is slow for a large feed. */
+function pickFields(record: Record<string, unknown>, fieldNames: string[]) {
+  const fields: Record<string, unknown> = {};
+  fieldNames.forEach(name => {
+    fields[name] = record[name];
+  });
+  return fields;
+}
+
 /** Returns `record` as `schema` casts it, or undefined when it is invalid. */
 export function parseRecord<Value>(
   schema: Schema<Value>,
   record: unknown,
 ): Value | undefined {
   try {
-    return schema.validateSync(record, {
-      stripUnknown: true,
-      disableStackTrace: true,
-    });
+    return schema.validateSync(record, { disableStackTrace: true });
   } catch {
-    // Besides a ValidationError, yup throws a RangeError for deeply nested JSON
-    // and a TypeError for a field named like a member of Object.prototype.
+    // Besides a ValidationError, yup throws a RangeError for deeply nested JSON.
     return undefined;
   }
 }

@@ -1,11 +1,12 @@
 import compact from 'lodash/compact';
-import { array, mixed, object } from 'yup';
+import { array, mixed } from 'yup';
 import { FeedError } from '../domain/feed/feedError';
 import type { LiveDeparture, LiveTrip, TripStatus } from '../domain/live/model';
 import type { TripInstanceId } from '../domain/timetable/tripInstance';
 import { feedPaths } from './feedPaths';
 import {
   createNumberSchema,
+  createRecordSchema,
   createTimestampSchema,
   idSchema,
   latitudeSchema,
@@ -26,7 +27,7 @@ const TRIP_STATUSES: TripStatus[] = [
 export function createLiveFeedParser(timeZone: string) {
   const timestampSchema = createTimestampSchema(timeZone);
   const optionalTimestampSchema = timestampSchema.nullable().default(null);
-  const tripSchema = object({
+  const tripSchema = createRecordSchema({
     tripId: idSchema,
     serviceDate: textSchema,
     status: mixed<TripStatus>().oneOf(TRIP_STATUSES).required(),
@@ -34,18 +35,18 @@ export function createLiveFeedParser(timeZone: string) {
     expected: array().nullable(),
     fetchedAt: timestampSchema,
   }).required();
-  const vehicleSchema = object({
+  const vehicleSchema = createRecordSchema({
     lat: latitudeSchema,
     lon: longitudeSchema,
     heading: createNumberSchema(Number.isFinite).nullable().default(null),
     recordedAt: timestampSchema,
   });
-  const predictionSchema = object({
+  const predictionSchema = createRecordSchema({
     stopId: idSchema,
     expectedArrival: optionalTimestampSchema,
     expectedDeparture: optionalTimestampSchema,
   });
-  const departureSchema = object({
+  const departureSchema = createRecordSchema({
     tripId: idSchema,
     routeCode: textSchema,
     destination: textSchema,

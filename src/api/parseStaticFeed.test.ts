@@ -11,6 +11,10 @@ import { parseStaticFeed } from './parseStaticFeed';
 const cleanFeed = buildFeed({ trips: [T1] });
 const { stops, routes } = cleanFeed;
 
+const PROTOTYPE_FIELDS = JSON.parse(
+  '{"constructor": 1, "toString": 1, "__proto__": 1}',
+);
+
 function parseFeed(changes: object = {}, { isReplacement = false } = {}) {
   const bodies = serializeFeed({ ...cleanFeed, ...changes });
   return runTask(parseStaticFeed(bodies, isReplacement));
@@ -32,6 +36,15 @@ describe('tolerated input', () => {
       'unknown fields': {
         stops: stops.map(stop => ({ ...stop, zone: 1 })),
         ...changeSecondStopTime({ platform: '4' }),
+      },
+      'fields named like members of Object.prototype': {
+        stops: stops.map(stop => ({ ...stop, ...PROTOTYPE_FIELDS })),
+        routes: routes.map(route => ({
+          ...route,
+          ...PROTOTYPE_FIELDS,
+          directions: [{ ...route.directions[0], ...PROTOTYPE_FIELDS }],
+        })),
+        trips: [{ ...T1, ...PROTOTYPE_FIELDS }],
       },
       'times with seconds': changeSecondStopTime({
         scheduledArrival: '11:00:00',
@@ -113,16 +126,26 @@ describe('skipped records', () => {
       'a route without directions',
       { routes: [...routes, buildRoute({ id: 'R2', directions: [] })] },
     ],
+    [
+      'a third direction',
+      {
+        routes: routes.map(route => ({
+          ...route,
+          directions: [...route.directions, { id: 2 }],
+        })),
+      },
+    ],
     ['a duplicate trip', { trips: [T1, { ...T1, daysOfWeek: [1] }] }],
     ...Object.entries({
       'an unknown route': { routeId: 'R9' },
       'an unknown direction': { directionId: 1 },
       'weekday 0': { daysOfWeek: [0] },
       'a malformed date': { validTo: '31/12/2027' },
+      'validTo before validFrom': { validTo: '2026-12-31' },
       'one stop time': { stopTimes: T1.stopTimes.slice(0, 1) },
       'decreasing times': buildTrip({
         id: 'T2',
-        calls: ['A 23:30', 'B 00:30'],
+        calls: ['A 11:00', 'B 10:00'],
       }),
       'a departure before its arrival': buildTrip({
         id: 'T2',
@@ -164,13 +187,13 @@ describe('skipped records', () => {
   });
 
   it('counts the invalid points of a shape', () => {
-    const shape = [[52, -1], [95, -1], null, ['53', '-1']];
+    const shape = [[52, -1], [95, -1], null, [0, 0], ['53', '-1']];
     const feed = parseFeed({
       routes: [{ id: 'R1', directions: [{ id: 0, shape }] }],
     });
 
     expect(feed.routes[0]?.shapes[0]?.shape).toEqual([52, -1, 53, -1]);
-    expect(feed.summary.skippedRecordCount).toBe(2);
+    expect(feed.summary.skippedRecordCount).toBe(3);
   });
 });
 
@@ -195,6 +218,14 @@ describe('unusable feed', () => {
   it('refuses a mostly invalid replacement', () => {
     expect(() => parseFeed({ trips: [T1, {}, {}] }, replacement)).toThrow(
       'trips has 1 valid records out of 3',
+    );
+  });
+
+  it('refuses a replacement whose stop times are mostly invalid', () => {
+    const trip = { ...T1, stopTimes: [...T1.stopTimes, {}, {}, {}, {}] };
+
+    expect(() => parseFeed({ trips: [trip] }, replacement)).toThrow(
+      'stopTimes has 3 valid records out of 7',
     );
   });
 

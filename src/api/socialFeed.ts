@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
-import { object } from 'yup';
 import { FeedError } from '../domain/feed/feedError';
 import { sortNewestFirst, type Post } from '../domain/news/posts';
 import type { FeedClient } from './createFeedClient';
 import { feedPaths } from './feedPaths';
 import {
+  createRecordSchema,
   createTimestampSchema,
   idSchema,
   parseRecord,
@@ -15,7 +15,7 @@ import {
 
 /** Returns the valid posts, newest first. Throws a `FeedError` for an unusable response. */
 export function parsePosts(json: unknown, timeZone: string): Post[] {
-  const postSchema = object({
+  const postSchema = createRecordSchema({
     id: idSchema,
     text: textSchema,
     createdAt: createTimestampSchema(timeZone),

@@ -1,8 +1,14 @@
-import { array, mixed, object, type Schema } from 'yup';
-import type { RouteRecord, StopRecord, TripRecord } from '../domain/feed/model';
+import { array, mixed, type Schema } from 'yup';
+import type {
+  DirectionRecord,
+  RouteRecord,
+  StopRecord,
+  TripRecord,
+} from '../domain/feed/model';
 import { parseNumber } from '../domain/feed/parseFields';
 import type { DirectionId } from '../domain/timetable/model';
 import {
+  createRecordSchema,
   idSchema,
   isoDateSchema,
   latitudeSchema,
@@ -37,7 +43,7 @@ const uncheckedListSchema = mixed((value): value is unknown[] =>
   .transform(value => value ?? [])
   .default(() => []);
 
-export const stopSchema: Schema<StopRecord> = object({
+export const stopSchema: Schema<StopRecord> = createRecordSchema({
   id: idSchema,
   code: singleLineSchema,
   name: singleLineSchema,
@@ -46,21 +52,27 @@ export const stopSchema: Schema<StopRecord> = object({
   bearing: singleLineSchema,
 });
 
-const directionSchema = object({
+const directionSchema = createRecordSchema({
   id: directionIdSchema,
   label: singleLineSchema,
   stopIds: uncheckedListSchema,
   shape: uncheckedListSchema,
 });
 
-export const routeSchema: Schema<RouteRecord> = object({
+/** An invalid direction becomes null, so that its route keeps the other one. */
+const optionalDirectionSchema = mixed<DirectionRecord>()
+  .transform(value => castRecord(directionSchema, value) ?? null)
+  .nullable()
+  .defined();
+
+export const routeSchema: Schema<RouteRecord> = createRecordSchema({
   id: idSchema,
   code: singleLineSchema,
   name: singleLineSchema,
-  directions: array(directionSchema).required(),
+  directions: array(optionalDirectionSchema).required(),
 });
 
-export const tripSchema: Schema<TripRecord> = object({
+export const tripSchema: Schema<TripRecord> = createRecordSchema({
   id: idSchema,
   routeId: idSchema,
   directionId: directionIdSchema,
@@ -80,7 +92,7 @@ export function castRecord<Value>(
   record: unknown,
 ): Value | undefined {
   try {
-    return schema.cast(record, { stripUnknown: true });
+    return schema.cast(record);
   } catch {
     return undefined;
   }

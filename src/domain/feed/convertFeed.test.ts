@@ -124,7 +124,16 @@ describe('summary', () => {
   it('excludes stops without trips from the bounds', () => {
     const { bounds } = convert({
       trips: [T1],
-      stops: [{ id: 'X', lat: 0, lon: 0 }],
+      stops: [{ id: 'X', lat: 60 }],
+    });
+
+    expect(bounds).toEqual({ south: 52, north: 52.2, west: -1, east: -1 });
+  });
+
+  it('excludes a served stop at (0, 0) from the bounds', () => {
+    const { bounds } = convert({
+      trips: [T1],
+      stops: [{ id: 'B', lat: 0, lon: 0 }],
     });
 
     expect(bounds).toEqual({ south: 52, north: 52.2, west: -1, east: -1 });

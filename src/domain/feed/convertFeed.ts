@@ -2,22 +2,21 @@ import { convertRoute } from './convertRoute';
 import { convertStops } from './convertStops';
 import { FeedError } from './feedError';
 import { groupTrips } from './groupTrips';
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  type ConvertedFeed,
-  type ConvertedRoute,
-  type FeedRecords,
+import type {
+  CollectionName,
+  ConvertedFeed,
+  ConvertedRoute,
+  FeedRecords,
 } from './model';
 import { sortRoutes } from './sortOrder';
 import { summarizeFeed } from './summarizeFeed';
 import { runSubtask, visitItems, type Task } from './task';
 
-export type RecordCounts = Record<CollectionName, number>;
+type RecordCount = [name: string, validCount: number, receivedCount: number];
 
 interface ConversionOptions {
   /** The length of each collection before validation. */
-  receivedCounts: RecordCounts;
+  receivedCounts: Record<CollectionName, number>;
   /** True when the result would replace a readable timetable. */
   isReplacement: boolean;
 }
@@ -25,30 +24,40 @@ interface ConversionOptions {
 /** Converts validated records to the stored form. Throws a `FeedError` for an unusable feed. */
 export function* convertFeed(
   validatedRecords: FeedRecords,
-  options: ConversionOptions,
+  { receivedCounts, isReplacement }: ConversionOptions,
 ): Task<ConvertedFeed> {
   const records = normalizeRecords(validatedRecords);
+  const stopsById = new Map(records.stops.map(stop => [stop.id, stop]));
   yield 0;
-  const trips = yield* runSubtask(0, 0.7, groupTrips(records));
-  const validCounts = {
-    stops: records.stops.length,
-    routes: records.routes.length,
-    trips: trips.tripCount,
-  };
-  let skippedRecordCount = trips.skippedStopTimeCount;
-  for (const name of COLLECTION_NAMES) {
-    assertUsableCollection(name, validCounts[name], options);
-    skippedRecordCount += options.receivedCounts[name] - validCounts[name];
+  const trips = yield* runSubtask(0, 0.7, groupTrips(records, stopsById));
+  const recordCounts: RecordCount[] = [
+    ['stops', records.stops.length, receivedCounts.stops],
+    ['routes', records.routes.length, receivedCounts.routes],
+    ['trips', trips.tripCount, receivedCounts.trips],
+    ['stopTimes', trips.validStopTimeCount, trips.receivedStopTimeCount],
+  ];
+  let skippedRecordCount = 0;
+  for (const [name, validCount, receivedCount] of recordCounts) {
+    if (validCount < getMinValidCount(receivedCount, isReplacement)) {
+      throw new FeedError(
+        'invalidResponse',
+        `${name} has ${validCount} valid records out of ${receivedCount}`,
+      );
+    }
+    skippedRecordCount += receivedCount - validCount;
   }
 
-  const stopsById = new Map(records.stops.map(stop => [stop.id, stop]));
   const routes: ConvertedRoute[] = [];
   yield 0.7;
   const routeTask = visitItems(sortRoutes(records.routes), record => {
     const patterns = trips.patternsByRouteId.get(record.id) ?? [];
-    const route = convertRoute(record, patterns, stopsById);
+    const { skippedCount, ...route } = convertRoute(
+      record,
+      patterns,
+      stopsById,
+    );
     routes.push(route);
-    skippedRecordCount += route.skippedCount;
+    skippedRecordCount += skippedCount;
   });
   yield* runSubtask(0.7, 0.9, routeTask);
 
@@ -62,31 +71,20 @@ export function* convertFeed(
   return { stops, routes, summary };
 }
 
-/** Names the stops that have no name, and drops the routes that have no direction. */
+/** Names the stops that have no name, and drops the routes that have no valid direction. */
 function normalizeRecords({ stops, routes, trips }: FeedRecords): FeedRecords {
   return {
     stops: stops.map(stop =>
       stop.name ? stop : { ...stop, name: stop.code || stop.id },
     ),
-    routes: routes.filter(route => route.directions.length > 0),
+    routes: routes.filter(route => route.directions.some(Boolean)),
     trips,
   };
 }
 
 /** A first timetable needs one valid record; a replacement needs at least half to be valid. */
-function assertUsableCollection(
-  name: CollectionName,
-  validCount: number,
-  { receivedCounts, isReplacement }: ConversionOptions,
-): void {
-  const receivedCount = receivedCounts[name];
-  const minimumCount = isReplacement
+function getMinValidCount(receivedCount: number, isReplacement: boolean) {
+  return isReplacement
     ? Math.max(1, receivedCount / 2)
     : Math.min(1, receivedCount);
-  if (validCount < minimumCount) {
-    throw new FeedError(
-      'invalidResponse',
-      `${name} has ${validCount} valid records out of ${receivedCount}`,
-    );
-  }
 }

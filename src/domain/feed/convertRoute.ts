@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 import { getItem } from '../getItem';
 import type { DirectionId, StopPattern } from '../timetable/model';
@@ -7,10 +8,15 @@ import type {
   FlatShape,
   RouteRecord,
   StopRecord,
+  StopsById,
 } from './model';
-import { isLatitude, isLongitude, parseId, parseNumber } from './parseFields';
-
-type StopsById = ReadonlyMap<string, StopRecord>;
+import {
+  isKnownPosition,
+  isLatitude,
+  isLongitude,
+  parseId,
+  parseNumber,
+} from './parseFields';
 
 /** `skippedCount` counts the directions, stop references and shape points that were left out. */
 export function convertRoute(
@@ -18,7 +24,7 @@ export function convertRoute(
   patterns: StopPattern[],
   stopsById: StopsById,
 ): ConvertedRoute & { skippedCount: number } {
-  const directions = uniqBy(record.directions, 'id')
+  const directions = uniqBy(compact(record.directions), 'id')
     .sort((first, second) => first.id - second.id)
     .map(direction => convertDirection(direction, patterns, stopsById));
   const weekdays = new Set(
@@ -84,7 +90,7 @@ function convertShape(points: unknown[]): FlatShape {
     if (Array.isArray(point)) {
       const lat = parseNumber(point[0]);
       const lon = parseNumber(point[1]);
-      if (isLatitude(lat) && isLongitude(lon)) {
+      if (isLatitude(lat) && isLongitude(lon) && isKnownPosition(lat, lon)) {
         shape.push(lat, lon);
       }
     }

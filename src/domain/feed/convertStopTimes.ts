@@ -1,17 +1,11 @@
 import { FeedError } from './feedError';
-import type { TripRecord } from './model';
+import type { StopsById, TripRecord } from './model';
 import { parseId, parseNumber, parseScheduledMinutes } from './parseFields';
+import { repairStopTimes, type StopTime } from './repairStopTimes';
 
 const MAX_TRIP_HOURS = 240;
 
-interface StopTime {
-  stopId: string;
-  sequence: number;
-  arrival: number;
-  departure: number;
-}
-
-export interface ConvertedStopTimes {
+interface ConvertedStopTimes {
   stopIds: string[];
   sequences: number[];
   arrivalMinutes: number[];
@@ -24,13 +18,15 @@ export interface ConvertedStopTimes {
  */
 export function convertStopTimes(
   trip: TripRecord,
-  knownStopIds: ReadonlySet<string>,
+  stopsById: StopsById,
 ): ConvertedStopTimes | null {
-  const stopTimes = trip.stopTimes
-    .map(value => parseStopTime(value, knownStopIds))
+  const parsed = trip.stopTimes
+    .map(value => parseStopTime(value, stopsById))
     .filter(stopTime => stopTime !== null)
     .sort((first, second) => first.sequence - second.sequence)
     .filter((item, index, all) => item.sequence !== all[index - 1]?.sequence);
+  const isClean = isChronological(parsed);
+  const stopTimes = isClean ? parsed : repairStopTimes(parsed);
   if (stopTimes.some(({ departure }) => departure > MAX_TRIP_HOURS * 60)) {
     throw new FeedError(
       'limitExceeded',
@@ -38,27 +34,28 @@ export function convertStopTimes(
       { limit: `${MAX_TRIP_HOURS} hours per trip` },
     );
   }
-  const isChronological = stopTimes.every(
-    ({ arrival, departure }, index) =>
-      arrival <= departure && arrival >= (stopTimes[index - 1]?.departure ?? 0),
-  );
-  if (stopTimes.length < 2 || !isChronological) {
+  if (stopTimes.length < 2 || !(isClean || isChronological(stopTimes))) {
     return null;
   }
   return {
-    stopIds: stopTimes.map(({ stopId }) => stopId),
+    stopIds: stopTimes.map(({ stop }) => stop.id),
     sequences: stopTimes.map(({ sequence }) => sequence),
     arrivalMinutes: stopTimes.map(({ arrival }) => arrival),
     departureMinutes: stopTimes.map(({ departure }) => departure),
   };
 }
 
-function parseStopTime(
-  value: unknown,
-  knownStopIds: ReadonlySet<string>,
-): StopTime | null {
+/** False also when a time is NaN. */
+function isChronological(stopTimes: StopTime[]): boolean {
+  return stopTimes.every(
+    ({ arrival, departure }, index) =>
+      arrival <= departure && arrival >= (stopTimes[index - 1]?.departure ?? 0),
+  );
+}
+
+function parseStopTime(value: unknown, stopsById: StopsById): StopTime | null {
   const fields = (value ?? {}) as Record<string, unknown>;
-  const stopId = parseId(fields.stopId);
+  const stop = stopsById.get(parseId(fields.stopId) ?? '');
   const sequence = parseNumber(fields.sequence);
   const arrivalTime = fields.scheduledArrival || fields.scheduledDeparture;
   const departureTime = fields.scheduledDeparture || arrivalTime;
@@ -67,10 +64,8 @@ function parseStopTime(
     departureTime === arrivalTime
       ? arrival
       : parseScheduledMinutes(departureTime);
-  return stopId !== undefined &&
-    knownStopIds.has(stopId) &&
-    Number.isInteger(sequence) &&
-    !Number.isNaN(arrival + departure)
-    ? { stopId, sequence, arrival, departure }
+  const hasMalformedTime = arrivalTime && Number.isNaN(arrival + departure);
+  return stop && Number.isInteger(sequence) && !hasMalformedTime
+    ? { stop, sequence, arrival, departure }
     : null;
 }

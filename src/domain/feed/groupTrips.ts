@@ -1,32 +1,39 @@
 import type { StopPattern } from '../timetable/model';
 import { convertStopTimes } from './convertStopTimes';
-import type { FeedRecords } from './model';
+import type { FeedRecords, StopsById } from './model';
 import { visitItems, type Task } from './task';
 
-export interface GroupedTrips {
+interface GroupedTrips {
   patternsByRouteId: Map<string, StopPattern[]>;
   tripCount: number;
-  /** Stop times left out of the trips that were kept. */
-  skippedStopTimeCount: number;
+  /** The stop times of the trips that were kept, before and after validation. */
+  receivedStopTimeCount: number;
+  validStopTimeCount: number;
 }
 
-/** Groups the trips by route and stop pattern, without those of an unknown route or direction. */
-export function* groupTrips(records: FeedRecords): Task<GroupedTrips> {
-  const knownStopIds = new Set(records.stops.map(stop => stop.id));
+/** Groups the trips by route and stop pattern, without the invalid ones. */
+export function* groupTrips(
+  records: FeedRecords,
+  stopsById: StopsById,
+): Task<GroupedTrips> {
   const routesById = new Map(records.routes.map(route => [route.id, route]));
   const patternsByKey = new Map<string, StopPattern>();
   const result: GroupedTrips = {
     patternsByRouteId: new Map(records.routes.map(route => [route.id, []])),
     tripCount: 0,
-    skippedStopTimeCount: 0,
+    receivedStopTimeCount: 0,
+    validStopTimeCount: 0,
   };
 
   yield* visitItems(records.trips, record => {
     const { id, routeId, directionId, daysOfWeek, validFrom, validTo } = record;
     const hasDirection = routesById
       .get(routeId)
-      ?.directions.some(direction => direction.id === directionId);
-    const stopTimes = hasDirection && convertStopTimes(record, knownStopIds);
+      ?.directions.some(direction => direction?.id === directionId);
+    const stopTimes =
+      hasDirection &&
+      validFrom <= validTo &&
+      convertStopTimes(record, stopsById);
     if (!stopTimes) {
       return;
     }
@@ -47,7 +54,8 @@ export function* groupTrips(records: FeedRecords): Task<GroupedTrips> {
       departureMinutes,
     });
     result.tripCount += 1;
-    result.skippedStopTimeCount += record.stopTimes.length - stopIds.length;
+    result.receivedStopTimeCount += record.stopTimes.length;
+    result.validStopTimeCount += stopIds.length;
   });
   return result;
 }

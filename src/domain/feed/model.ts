@@ -19,6 +19,8 @@ export interface StopRecord extends Coordinates {
   bearing: string;
 }
 
+export type StopsById = ReadonlyMap<string, StopRecord>;
+
 export interface DirectionRecord {
   id: DirectionId;
   label: string;
@@ -30,7 +32,8 @@ export interface RouteRecord {
   id: string;
   code: string;
   name: string;
-  directions: DirectionRecord[];
+  /** An invalid direction is null. */
+  directions: (DirectionRecord | null)[];
 }
 
 export interface TripRecord {

@@ -22,6 +22,11 @@ export function isLongitude(degrees: number): boolean {
   return degrees >= -180 && degrees <= 180;
 }
 
+/** Feeds write (0, 0), which is in the ocean, for a position that they lack. */
+export function isKnownPosition(lat: number, lon: number): boolean {
+  return lat !== 0 || lon !== 0;
+}
+
 const SCHEDULED_TIME = /^\s*(\d+):([0-5]\d)(:[0-5]\d)?\s*$/;
 
 /** Converts "9:05", "09:05:00" or "24:30" to whole minutes; NaN for any other value. */

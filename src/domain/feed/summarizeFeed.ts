@@ -1,8 +1,10 @@
 import { getBounds } from '../geo/coordinates';
+import { isStopServed } from '../stops/nearestStops';
 import type { IsoDate } from '../time/calendar';
 import type { Stop } from '../timetable/model';
 import { FeedError } from './feedError';
 import type { ConvertedRoute, FeedSummary } from './model';
+import { isKnownPosition } from './parseFields';
 import { visitItems, type Task } from './task';
 
 /** The validity of a feed without trips, which makes every date out of date. */
@@ -29,7 +31,9 @@ export function* summarizeFeed(
     }
   });
 
-  const servedStops = stops.filter(stop => stop.routeIds.length > 0);
+  const servedStops = stops.filter(
+    stop => isStopServed(stop) && isKnownPosition(stop.lat, stop.lon),
+  );
   const bounds = getBounds(servedStops) ?? getBounds(stops);
   if (!bounds) {
     throw new FeedError('invalidResponse', 'stops has no valid record');
