@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import { findNextTripDeparture } from '../days/operatingDates';
 import { getItem } from '../getItem';
 import { joinMetadata } from '../text/joinText';
-import type { Instant } from '../time/calendar';
+import { getLocalDate, type Instant } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 import { formatClockTime, formatRelativeDay } from '../time/formatTime';
 import { getStop } from '../timetable/lookup';
@@ -23,9 +23,14 @@ export function formatDirectionSummary(
         departure: findNextTripDeparture(trip, 0, now - MINUTE_MS, timeZone),
       })),
   );
+  if (starts.length === 0) {
+    return 'No scheduled coaches';
+  }
   const next = minBy(starts, start => start.departure);
   if (next?.departure === undefined) {
-    return 'No scheduled coaches';
+    return getLocalDate(now, timeZone) > timetable.lastValidDate
+      ? 'Timetable out of date'
+      : 'No more scheduled coaches';
   }
   const time = formatClockTime(next.departure, timeZone);
   const day = formatRelativeDay(next.departure, now, timeZone);

@@ -22,6 +22,31 @@ test('offers the next service date on a date without trips', () => {
   });
 });
 
+test('offers the date on which a trip after 24:00 leaves', () => {
+  expect(getDay({ trips: [AFTER_MIDNIGHT] }, '2027-01-17')).toMatchObject({
+    kind: 'noServices',
+    nextDate: '2027-01-23',
+  });
+});
+
+test('offers the date of a trip whose service date has passed', () => {
+  const trip = buildTrip({ daysOfWeek: [5], calls: ['A 49:00', 'B 50:00'] });
+
+  expect(getDay({ trips: [trip] }, '2027-01-16')).toMatchObject({
+    kind: 'noServices',
+    nextDate: '2027-01-17',
+  });
+});
+
+test('offers the service date of a trip that a clock change moves to the selected date', () => {
+  const trip = buildTrip({ daysOfWeek: [7], calls: ['A 00:30', 'B 05:00'] });
+
+  expect(getDay({ trips: [trip] }, '2027-03-27')).toMatchObject({
+    kind: 'noServices',
+    nextDate: '2027-03-28',
+  });
+});
+
 test('offers no date after the last trip of the route', () => {
   const trips = [
     { ...N1, validTo: '2027-01-21' },

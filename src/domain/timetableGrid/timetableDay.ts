@@ -1,11 +1,17 @@
 import min from 'lodash/min';
-import { findNextServiceDate, getDateRange } from '../days/operatingDates';
+import { findNextTripDeparture, getDateRange } from '../days/operatingDates';
 import { getItem } from '../getItem';
 import {
   listDirectionPatterns,
   type RouteDirection,
 } from '../routes/routeDirection';
-import type { Instant, IsoDate } from '../time/calendar';
+import {
+  addDays,
+  getLocalDate,
+  getStartOfDate,
+  type Instant,
+  type IsoDate,
+} from '../time/calendar';
 import { getScheduledInstant, listServiceDays } from '../time/serviceDay';
 import type { Timetable, Trip } from '../timetable/model';
 import { isTripOperating } from '../timetable/tripInstance';
@@ -45,8 +51,26 @@ export function getTimetableDay(
   if (date > timetable.lastValidDate) {
     return { kind: 'outOfDate', earlierServices };
   }
-  const nextDate = min(trips.map(trip => findNextServiceDate(trip, date)));
-  return { kind: 'noServices', nextDate: nextDate ?? null, earlierServices };
+  const nextDate = findNextStartDate(trips, date, timetable.timeZone);
+  return { kind: 'noServices', nextDate, earlierServices };
+}
+
+/** Returns the next calendar date on which a trip starts, which may follow its service date. */
+function findNextStartDate(
+  trips: Trip[],
+  date: IsoDate,
+  timeZone: string,
+): IsoDate | null {
+  const from = getStartOfDate(date, timeZone);
+  const start = min(
+    trips.map(trip => findNextTripDeparture(trip, 0, from, timeZone)),
+  );
+  if (start === undefined) {
+    return null;
+  }
+  const startDate = getLocalDate(start, timeZone);
+  // A clock change can move a trip of the next service date to `date` itself.
+  return startDate > date ? startDate : addDays(date, 1);
 }
 
 function listEarlierServices(
