@@ -8,6 +8,8 @@ test.each([
   ['Rzeszów Główny', 'glowny'],
   ['Tromsø', 'tromso'],
   ['Gießen', 'giessen'],
+  ['GIEẞEN', 'giessen'],
+  ['Καστοριά', 'ΚΑΣ'],
   ['Timișoara', 'timisoara'],
   ['St John’s', "john's"],
   ['St John´s', 'john’s'],

@@ -1,11 +1,15 @@
 import deburr from 'lodash/deburr';
 
 const APOSTROPHES = /[’‘´`ʼ]/g;
+/** The lower case of Σ at the end of a word, or of a partly typed one. */
+const FINAL_SIGMA = 'ς';
 
 /** Removes differences in case, accents and apostrophes from `text`. */
 export function createSearchKey(text: string): string {
   // NFD separates accents, which deburr removes; deburr also maps ł, ø and ß.
-  return deburr(text.normalize('NFD')).replace(APOSTROPHES, "'").toLowerCase();
+  return deburr(text.toLowerCase().normalize('NFD'))
+    .replace(APOSTROPHES, "'")
+    .replaceAll(FINAL_SIGMA, 'σ');
 }
 
 /** Returns the search keys of the space-separated words of `query`. */
