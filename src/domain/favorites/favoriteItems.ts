@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import { isStopServed } from '../stops/nearestStops';
 import { formatStopDetails } from '../timetable/formatStop';
 import type { Stop, Timetable } from '../timetable/model';
 import type { Favorite } from './favorites';
@@ -26,7 +27,7 @@ export function listFavoriteItems(
       return { stopId, name, details: '', status };
     }
     const details = countsByName[name] === 1 ? '' : formatStopDetails(stop);
-    return stop.routeIds.length > 0
+    return isStopServed(stop)
       ? { stopId, name: stop.name, details, status: 'served', stop }
       : { stopId, name: stop.name, details, status: 'unserved' };
   });

@@ -11,23 +11,19 @@ test.each([
 });
 
 test('keeps an ordinary route name whole', () => {
-  expect(splitRouteName({ code: '10', name: 'Edinburgh – Dundee' })).toEqual({
+  expect(splitRouteName({ name: 'Edinburgh – Dundee' })).toEqual({
     title: 'Edinburgh – Dundee',
     isItinerary: false,
     via: null,
   });
 });
 
-test('splits an itinerary into its ends and the places between', () => {
+test('splits an itinerary into its ends and the towns between', () => {
   expect(
-    splitRouteName({ code: '', name: 'Paris > Limoges > Brive > Toulouse' }),
+    splitRouteName({ name: 'Paris > Limoges > Brive > Toulouse' }),
   ).toEqual({
     title: 'Paris to Toulouse',
     isItinerary: true,
     via: 'via Limoges, Brive',
   });
-});
-
-test('uses the code as the title of a route without a name', () => {
-  expect(splitRouteName({ code: '10', name: '' }).title).toBe('10');
 });

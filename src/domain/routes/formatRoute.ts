@@ -17,24 +17,21 @@ const SERVICE_NOTES = {
 export interface RouteName {
   title: string;
   isItinerary: boolean;
-  /** "via Limoges, Montauban"; null unless an itinerary has places between its ends. */
+  /** "via Limoges, Montauban"; null unless an itinerary has towns between its ends. */
   via: string | null;
 }
 
 /** Some feeds name a route by its whole itinerary, "A > B > C". The title then has the two ends. */
-export function splitRouteName({
-  name,
-  code,
-}: Pick<Route, 'name' | 'code'>): RouteName {
-  const places = name.split(ITINERARY_SEPARATOR);
-  if (places.length === 1) {
-    return { title: name || code, isItinerary: false, via: null };
+export function splitRouteName({ name }: Pick<Route, 'name'>): RouteName {
+  const towns = name.split(ITINERARY_SEPARATOR);
+  if (towns.length === 1) {
+    return { title: name, isItinerary: false, via: null };
   }
-  const viaPlaces = places.slice(1, -1);
+  const viaTowns = towns.slice(1, -1);
   return {
-    title: `${getItem(places, 0)} to ${getItem(places, places.length - 1)}`,
+    title: `${getItem(towns, 0)} to ${getItem(towns, towns.length - 1)}`,
     isItinerary: true,
-    via: viaPlaces.length > 0 ? `via ${viaPlaces.join(', ')}` : null,
+    via: viaTowns.length > 0 ? `via ${viaTowns.join(', ')}` : null,
   };
 }
 

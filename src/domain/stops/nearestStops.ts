@@ -7,7 +7,7 @@ import {
 import { getItem } from '../getItem';
 import type { Stop } from '../timetable/model';
 
-export const NEAREST_STOP_LIMIT = 50;
+const NEAREST_STOP_LIMIT = 50;
 
 export interface NearbyStop {
   stop: Stop;

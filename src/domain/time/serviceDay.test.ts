@@ -19,7 +19,7 @@ function listDates(from, to, maxScheduledMinutes) {
   );
 }
 
-test('places 12:10 on the day that summer time starts at 11:10Z', () => {
+test('converts 12:10 on the day that summer time starts to 11:10Z', () => {
   expect(getScheduledIso('2027-03-28', 730)).toBe('2027-03-28T11:10:00.000Z');
 });
 
@@ -29,11 +29,11 @@ test('displays 11:10Z on the day that summer time starts as 12:10', () => {
   );
 });
 
-test('places 08:00 on the day that summer time ends at 08:00Z', () => {
+test('converts 08:00 on the day that summer time ends to 08:00Z', () => {
   expect(getScheduledIso('2027-10-31', 480)).toBe('2027-10-31T08:00:00.000Z');
 });
 
-test('places 00:30 on the day that summer time starts on the previous date', () => {
+test('converts 00:30 on the day that summer time starts to the previous date', () => {
   expect(getScheduledIso('2027-03-28', 30)).toBe('2027-03-27T23:30:00.000Z');
 });
 

@@ -10,7 +10,7 @@ export function getStop(timetable: Timetable, stopId: string): Stop {
 }
 
 /** Returns a route that the timetable itself references. Use `findRoute` for other ids. */
-export function getRoute(timetable: Timetable, routeId: string): Route {
+function getRoute(timetable: Timetable, routeId: string): Route {
   const route = timetable.findRoute(routeId);
   if (!route) {
     throw new Error(`routeId "${routeId}" is not in the timetable`);
