@@ -10,7 +10,6 @@ import { predictTrip } from './predictTrip';
 import type { ServerState } from './ServerState';
 import type { Switches, TripSwitches } from './switches';
 
-const DEFAULT_OPERATOR_NAME = 'Test Coaches';
 const ACTIVE_TRIP_LOOKAHEAD_MS = 60 * MINUTE_MS;
 
 export interface ActiveTrip {
@@ -25,7 +24,6 @@ export interface ActiveTrip {
 export interface ControlState {
   now: Instant;
   timeZone: string;
-  operatorName: string;
   switches: Switches;
   tripSwitches: Record<string, TripSwitches>;
   /** Trips that are running or start within an hour, in start order. */
@@ -36,7 +34,6 @@ export function getControlState(state: ServerState): ControlState {
   return {
     now: state.getNow(),
     timeZone: state.feed.timeZone,
-    operatorName: state.feed.operatorName ?? DEFAULT_OPERATOR_NAME,
     switches: state.switches,
     tripSwitches: Object.fromEntries(state.switchesByTripId),
     activeTrips: listActiveTrips(state),

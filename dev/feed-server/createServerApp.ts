@@ -4,12 +4,10 @@ import express, { type ErrorRequestHandler, type Express } from 'express';
 import { ValidationError } from 'yup';
 import { createControlRouter } from './createControlRouter';
 import { createFeedRouter } from './createFeedRouter';
+import { LOOPBACK_ORIGIN } from './loopback';
 import type { LoggedRequest } from './requestLog';
 import type { ServerState } from './ServerState';
 
-/** Only pages on this machine may read the feeds and set the switches. */
-export const LOOPBACK_ORIGIN =
-  /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 const PREFLIGHT_MAX_AGE_SECONDS = 600;
 
 export function createServerApp(

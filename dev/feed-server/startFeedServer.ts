@@ -1,15 +1,11 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import type { Instant } from '../../src/domain/time/calendar';
 import type { Feed } from '../fixtures/feedTypes';
 import { OPERATOR_FEED_PATH, SOCIAL_FEED_PATH } from './createFeedRouter';
 import { createServerApp } from './createServerApp';
+import { startLoopbackServer, type LoopbackServer } from './loopback';
 import type { LoggedRequest } from './requestLog';
 import { ServerState } from './ServerState';
 import type { Switches, TripSwitches } from './switches';
-
-const HOST = '127.0.0.1';
 
 export interface FeedServerOptions {
   feed: Feed;
@@ -20,8 +16,7 @@ export interface FeedServerOptions {
   isSimulated?: boolean;
 }
 
-export interface FeedServer {
-  url: string;
+export interface FeedServer extends LoopbackServer {
   operatorFeedUrl: string;
   socialFeedUrl: string;
   /** The latest feed requests, oldest first. Control requests are not logged. */
@@ -32,24 +27,21 @@ export interface FeedServer {
   setTripSwitches(tripId: string, changes: TripSwitches): void;
   setFeed(feed: Feed): void;
   resetSwitches(): void;
-  /** Stops listening and destroys every connection, including hanging ones. */
-  close(): Promise<void>;
 }
 
 /** Starts the stand-in for the operator feed and the social feed on loopback. */
 export async function startFeedServer({
   feed,
   getNow,
-  port = 0,
+  port,
   isSimulated = false,
 }: FeedServerOptions): Promise<FeedServer> {
   const state = new ServerState(feed, getNow, isSimulated);
   const requests: LoggedRequest[] = [];
-  const server = createServer(createServerApp(state, requests));
-  // Closing an idle connection can race with a client that reuses it.
-  server.keepAliveTimeout = 0;
-  await once(server.listen(port, HOST), 'listening');
-  const url = `http://${HOST}:${(server.address() as AddressInfo).port}`;
+  const { url, close } = await startLoopbackServer(
+    createServerApp(state, requests),
+    port,
+  );
   return {
     url,
     operatorFeedUrl: url + OPERATOR_FEED_PATH,
@@ -60,10 +52,6 @@ export async function startFeedServer({
       state.setTripSwitches(tripId, changes),
     setFeed: nextFeed => state.setFeed(nextFeed),
     resetSwitches: () => state.resetSwitches(),
-    close: () =>
-      new Promise(resolve => {
-        server.close(() => resolve());
-        server.closeAllConnections();
-      }),
+    close,
   };
 }

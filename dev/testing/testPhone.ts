@@ -1,4 +1,5 @@
 import type { FeedServer } from '../feed-server/startFeedServer';
+import { createConfiguration } from '../fakes/createConfiguration';
 import { createFakePhone, type FakePhone } from '../fakes/fakePhone';
 import { createFakeStorage, type FakeStorage } from '../fakes/fakeStorage';
 import type { PhoneState } from '../fakes/phoneState';
@@ -17,13 +18,7 @@ export function createTestPhone(
 ): TestPhone {
   const storage = createFakeStorage();
   const hostAdapters = {
-    configuration: {
-      operatorFeedUrl: server.operatorFeedUrl,
-      socialFeedUrl: server.socialFeedUrl,
-      operatorName: feed.operatorName ?? 'Test Coaches',
-      timeZone: feed.timeZone,
-      appVersion: '1.0.0',
-    },
+    configuration: createConfiguration(server, feed, '1.0.0'),
     stores: storage.stores,
     MapView: TestMapView,
     MapMarker: TestMapMarker,

@@ -1,10 +1,13 @@
-import { once as waitForEvent } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import cors from 'cors';
 import express from 'express';
+import compact from 'lodash/compact';
 import once from 'lodash/once';
 import { number, object } from 'yup';
-import { LOOPBACK_ORIGIN } from '../../feed-server/createServerApp';
+import {
+  LOOPBACK_ORIGIN,
+  startLoopbackServer,
+  type LoopbackServer,
+} from '../../feed-server/loopback';
 import type { Feed } from '../../fixtures/feedTypes';
 import { addPathBounds } from './cropPaths';
 import { getBasemapFeatures } from './getBasemapFeatures';
@@ -18,29 +21,22 @@ const querySchema = object({
 });
 
 /** Serves the land, towns and roads of one viewport, so that no page loads the whole world. */
-export async function startBasemapServer(feed: Feed) {
+export function startBasemapServer(feed: Feed): Promise<LoopbackServer> {
   // No road data is available offline, so the route shapes stand in for it.
-  const getRoads = once(() =>
-    addPathBounds(
-      feed.routes.flatMap(route =>
-        route.directions.map(direction => direction.shape ?? []),
-      ),
-    ),
+  const getRoads = once(() => addPathBounds(listShapes(feed)));
+  return startLoopbackServer(
+    express()
+      .use(cors({ origin: LOOPBACK_ORIGIN }))
+      .get('/', (request, response) => {
+        const { zoom, ...area } = querySchema.validateSync(request.query);
+        response.json(getBasemapFeatures(getRoads(), area, zoom));
+      }),
   );
-  const server = express()
-    .use(cors({ origin: LOOPBACK_ORIGIN }))
-    .get('/', (request, response) => {
-      const { zoom, ...area } = querySchema.validateSync(request.query);
-      response.json(getBasemapFeatures(getRoads(), area, zoom));
-    })
-    .listen(0, '127.0.0.1');
-  await waitForEvent(server, 'listening');
+}
 
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    close() {
-      server.close();
-      server.closeAllConnections();
-    },
-  };
+/** A feed directory is not validated, so a route, a direction or a shape can be absent. */
+function listShapes({ routes }: Feed) {
+  return compact(routes)
+    .flatMap(route => compact(route.directions))
+    .map(direction => compact(direction.shape));
 }

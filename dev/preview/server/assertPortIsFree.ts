@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { LOOPBACK_HOST } from '../../feed-server/loopback';
 
 export async function assertPortIsFree(
   port: number,
@@ -7,7 +8,7 @@ export async function assertPortIsFree(
 ): Promise<void> {
   const server = createServer();
   try {
-    await once(server.listen(port, '127.0.0.1'), 'listening');
+    await once(server.listen(port, LOOPBACK_HOST), 'listening');
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     throw new Error(

@@ -4,6 +4,7 @@ import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import { version } from '../../../package.json';
 import type { Instant } from '../../../src/domain/time/calendar';
+import { createConfiguration } from '../../fakes/createConfiguration';
 import { createPosition, type PhoneState } from '../../fakes/phoneState';
 import { startFeedServer } from '../../feed-server/startFeedServer';
 import { createDemoFeed } from '../../fixtures/demo/createDemoFeed';
@@ -45,13 +46,7 @@ export async function startBackend(options: BackendOptions) {
   const basemapServer = await startBasemapServer(feed);
   const feedName = typeof source === 'string' ? path.resolve(source) : 'demo';
   const settings: PreviewSettings = {
-    configuration: {
-      operatorFeedUrl: feedServer.operatorFeedUrl,
-      socialFeedUrl: feedServer.socialFeedUrl,
-      operatorName: feed.operatorName ?? 'Test Coaches',
-      timeZone: feed.timeZone,
-      appVersion: version,
-    },
+    configuration: createConfiguration(feedServer, feed, version),
     feedServerUrl: feedServer.url,
     basemapUrl: basemapServer.url,
     clockOffsetMs,
@@ -69,8 +64,7 @@ export async function startBackend(options: BackendOptions) {
       skippedMs += durationMs;
     },
     async close() {
-      basemapServer.close();
-      await feedServer.close();
+      await Promise.all([basemapServer.close(), feedServer.close()]);
     },
   };
 }
