@@ -1,4 +1,4 @@
-import path from 'node:path';
+import { resolveArgumentPath } from './resolveArgumentPath';
 
 /**
  * Runs a command whose one argument is a feed directory. The process exits
@@ -13,8 +13,7 @@ export function runFeedCommand(
     if (!directory || extraArguments.length > 0) {
       throw new Error(`Usage: npm run ${scriptName} -- DIRECTORY`);
     }
-    // npm runs scripts in the project root; INIT_CWD is the caller's directory.
-    return command(path.resolve(process.env.INIT_CWD ?? '', directory));
+    return command(resolveArgumentPath(directory));
   }
 
   runCommand().then(

@@ -1,19 +1,19 @@
 import { spawn } from 'node:child_process';
+import { LOOPBACK_HOST } from '../feed-server/loopback';
 import { assertPortIsFree } from '../preview/server/assertPortIsFree';
 import { parseDevArguments } from '../preview/server/parseDevArguments';
 import { startBackend } from '../preview/server/startBackend';
 import { startPreviewServer } from '../preview/server/startPreviewServer';
 
-const HOST = '127.0.0.1';
 const PORTS = { Preview: 5173, 'Feed server': 4000, Metro: 8081 };
 const USAGE = 'Usage: npm run dev [-- --data DIR --now ISO]';
 
 /** Metro is the only child process. It ends with this one, and this one with it. */
 function startMetro() {
-  const cliPath = require.resolve('@react-native-community/cli/build/bin.js');
+  const cliPath = require.resolve('react-native/cli.js');
   const options = [
     '--host',
-    HOST,
+    LOOPBACK_HOST,
     '--port',
     String(PORTS.Metro),
     '--no-interactive',
@@ -45,7 +45,7 @@ async function startDev() {
   const now = new Date(Date.now() + settings.clockOffsetMs).toISOString();
   console.log(`\nWaypost on ${operatorName} (${timeZone}), at ${now}\n`);
   for (const [serviceName, port] of Object.entries(PORTS)) {
-    console.log(`  ${serviceName.padEnd(12)} http://${HOST}:${port}`);
+    console.log(`  ${serviceName.padEnd(12)} http://${LOOPBACK_HOST}:${port}`);
   }
   console.log('\nPress Ctrl-C to stop.\n');
 }

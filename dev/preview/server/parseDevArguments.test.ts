@@ -1,11 +1,15 @@
 import { parseDevArguments } from './parseDevArguments';
 
+afterEach(() => jest.restoreAllMocks());
+
 test('selects neither a feed nor a start time by default', () => {
   expect(parseDevArguments([])).toEqual({});
 });
 
-test('reads the feed directory from --data', () => {
-  expect(parseDevArguments(['--data', 'feeds/a']).feed).toBe('feeds/a');
+test("resolves --data against the caller's directory", () => {
+  jest.replaceProperty(process, 'env', { INIT_CWD: '/feeds' });
+
+  expect(parseDevArguments(['--data', 'a']).feed).toBe('/feeds/a');
 });
 
 test('applies the UTC offset of --now', () => {

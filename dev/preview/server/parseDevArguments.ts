@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { moment } from '../../../src/domain/time/zonedMoment';
+import { resolveArgumentPath } from '../../scripts/resolveArgumentPath';
 import type { BackendOptions } from './startBackend';
 
 const UTC_OFFSET_SUFFIX = /T.*(Z|[+-]\d\d(:?\d\d)?)$/;
@@ -13,7 +14,7 @@ export function parseDevArguments(
     options: { data: { type: 'string' }, now: { type: 'string' } },
   }).values;
   return {
-    feed: data,
+    feed: data === undefined ? undefined : resolveArgumentPath(data),
     startTime: now === undefined ? undefined : parseInstant(now),
   };
 }
