@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+// React's Profiler reports only a subtree that the source wraps in it, and a spy
+// cannot replace a component that its own module passes to `memo`. So renders
+// are inferred from the rendered tree, which `UNSAFE_root` exposes.
+
 function listInstances(componentName: string) {
   return screen.UNSAFE_root.findAll(
     ({ type }) => typeof type === 'function' && type.name === componentName,

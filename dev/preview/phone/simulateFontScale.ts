@@ -1,15 +1,5 @@
-import type { TextProps } from 'react-native';
 import type { ObservableValue } from '../../../src/contexts/platformAdapters';
-
-/** react-native-web gives `dir` to the element of each outermost Text and each TextInput. */
-const TEXT_SELECTOR = '[dir], [dir] span';
-
-/** The part of React's fiber that leads from an element to the props of its Text. */
-interface Fiber {
-  return: Fiber | null;
-  stateNode: unknown;
-  memoizedProps: TextProps | null;
-}
+import { getMaxFontScale, TEXT_SELECTOR } from './getMaxFontScale';
 
 /** Scales rendered text as the system setting does on a phone; see phone.css. */
 export function simulateFontScale(fontScale: ObservableValue<number>): void {
@@ -51,26 +41,4 @@ function scaleText(fontScale: number) {
     element.style.setProperty('--line-height', scaleLength(lineHeight));
     element.dataset.scaledText = '';
   }
-}
-
-/** react-native-web drops the scaling props, so they are read from React's tree. */
-function getMaxFontScale(element: HTMLElement): number {
-  const [, elementFiber] =
-    Object.entries(element).find(([key]) => key.startsWith('__reactFiber$')) ??
-    [];
-  let fiber: Fiber | null | undefined = elementFiber?.return;
-  while (fiber && !isOutsideText(fiber)) {
-    if (fiber.memoizedProps?.allowFontScaling === false) {
-      return 1;
-    }
-    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
-      return fiber.memoizedProps.maxFontSizeMultiplier;
-    }
-    fiber = fiber.return;
-  }
-  return Infinity;
-}
-
-function isOutsideText({ stateNode }: Fiber): boolean {
-  return stateNode instanceof Element && !stateNode.matches(TEXT_SELECTOR);
 }
