@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { buildFeed } from '../../dev/fixtures/buildFeed';
+import { buildTrip } from '../../dev/fixtures/buildRecords';
+import { getButton } from '../../dev/testing/screenQueries';
 import {
   getDepartureTime,
   NEW_FEED,
+  OLD_FEED,
   openStopA,
   readStore,
   restartAtStopA,
@@ -16,6 +20,7 @@ const SET_COUNT = 6;
 /** The old generation has the same values, without the manifest. */
 const REMOVAL_COUNT = 5;
 const SCHEDULE_KEY = 'generation/1/schedule/R1';
+const ALL_DOWNLOADED = ['routes 200', 'stops 200', 'trips 200'];
 
 async function openWithChangedFeed() {
   const app = await openStopA();
@@ -95,11 +100,7 @@ describe('unreadable value', () => {
 
       await app.restartApp({ path });
 
-      expect(takeStaticRequests(app)).toEqual([
-        'routes 200',
-        'stops 200',
-        'trips 200',
-      ]);
+      expect(takeStaticRequests(app)).toEqual(ALL_DOWNLOADED);
       expect(screen.getAllByText('10:00').length).toBeGreaterThan(0);
       expect(readStore(app, 'userData')).toEqual(userData);
     });
@@ -113,6 +114,56 @@ describe('unreadable value', () => {
 
     expect(screen.getByText('Connect to get the timetable')).toBeOnTheScreen();
     expect(screen.queryByText('No more departures today')).toBeNull();
+  });
+
+  it.each(['generation/1/tripIds', 'generation/1/shape/0/R1'])(
+    'shows a trip offline without %s',
+    async key => {
+      const app = await openWithStoredText(key, 'corrupt');
+      await app.updatePhone({ isOnline: false });
+
+      await app.restartApp({ path: 'trips/T1/2027-01-15' });
+
+      expect(getButton(/^B, scheduled 11:00/)).toBeOnTheScreen();
+    },
+  );
+
+  it('downloads a corrupt shape again when the network returns', async () => {
+    const app = await openWithStoredText('generation/1/shape/0/R1', 'corrupt');
+    await app.updatePhone({ isOnline: false });
+    await app.restartApp({ path: 'trips/T1/2027-01-15' });
+
+    await app.updatePhone({ isOnline: true });
+
+    expect(takeStaticRequests(app)).toEqual(ALL_DOWNLOADED);
+  });
+
+  it("shows another route offline after a screen needed a corrupt route's trips", async () => {
+    const otherTrip = buildTrip({
+      id: 'T2',
+      routeId: 'R2',
+      calls: ['X 10:15', 'Y 11:00'],
+    });
+    const feed = buildFeed({ trips: [...OLD_FEED.trips, otherTrip] });
+    const app = await openStopA({ feed });
+    app.phone.storage.stores.timetable.set('generation/1/schedule/R2', '');
+    await app.updatePhone({ isOnline: false });
+    await app.restartApp({ path: 'stops/X' });
+
+    await app.press(getButton('Back'));
+    await app.press(getButton(/^A, route R1/));
+
+    expect(getDepartureTime()).toBe('10:00');
+  });
+
+  it('does not replace the readable values by an empty feed', async () => {
+    const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
+    const timetableValues = readStore(app, 'timetable');
+    app.server.setSwitches({ trips: { rawBody: '[]' } });
+
+    await restartAtStopA(app);
+
+    expect(readStore(app, 'timetable')).toEqual(timetableValues);
   });
 
   it('recovers when a 304 arrives for a cache that has proved unreadable', async () => {

@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTimetableStore } from '../../contexts/TimetableContext';
 import { useIsOnline } from '../../hooks/useDeviceState';
 import {
   LoadedTimetableContext,
@@ -20,6 +22,8 @@ export function TimetableGate({
   children,
 }: PropsWithChildren<Props>) {
   const timetable = useOptionalTimetable();
+  // This screen may not need the unreadable schedule that another screen needed.
+  useFocusEffect(useTimetableStore().reopenTimetable);
   return timetable ? (
     <LoadedTimetableContext value={timetable}>
       {children}

@@ -12,17 +12,24 @@ import type { KeyValueStore } from '../keyValueStore';
 import { readVersionedValue } from '../versionedValue';
 import { getGenerationValues, type StoredValue } from './generationValues';
 import type { Manifest } from './manifest';
-import { decodeSchedule, type StoredSchedule } from './scheduleEncoding';
+import {
+  decodeSchedule,
+  listTripIds,
+  type StoredSchedule,
+} from './scheduleEncoding';
 
 const EMPTY_SCHEDULE: StoredSchedule = { directions: [], patterns: [] };
 
+/**
+ * Without a `shape`, a lookup returns no points; without `tripIds`, it reads
+ * every route. Without a `schedule`, it returns no trips, which is false.
+ */
+export type LazyValueName = 'schedule' | 'shape' | 'tripIds';
+
 interface OpenOptions {
   timeZone: string;
-  /**
-   * Called during a lookup whose stored value is unreadable. That lookup
-   * returns an empty result, so the caller must stop using `timetable`.
-   */
-  onUnreadable(timetable: Timetable): void;
+  /** Called during a lookup. For a `schedule`, the caller must stop using `timetable`. */
+  onUnreadable(timetable: Timetable, valueName: LazyValueName): void;
 }
 
 /** Reads the stops and routes of the manifest's generation; null when they are unreadable. */
@@ -38,33 +45,40 @@ export function openTimetable(
     return null;
   }
 
-  function readLazyValue<Value>(stored: StoredValue<Value>, fallback: Value) {
+  function readLazyValue<Value>(
+    name: LazyValueName,
+    stored: StoredValue<Value>,
+  ) {
     const value = readValue(store, stored);
     if (!value) {
-      onUnreadable(timetable);
+      onUnreadable(timetable, name);
     }
-    return value ?? fallback;
+    return value;
   }
 
   const stopsById = indexById(stops);
   const routesById = indexById(routes);
-  const getTripIds = once(() => readLazyValue(values.tripIds, []));
 
-  const getRouteSchedule = memoize((routeId: string) =>
-    decodeSchedule(
-      routesById.has(routeId)
-        ? readLazyValue(values.schedule(routeId), EMPTY_SCHEDULE)
-        : EMPTY_SCHEDULE,
-    ),
+  const getRouteSchedule = memoize((routeId: string) => {
+    const schedule = routesById.has(routeId)
+      ? readLazyValue('schedule', values.schedule(routeId))
+      : null;
+    return decodeSchedule(schedule ?? EMPTY_SCHEDULE);
+  });
+
+  const getTripIds = once(
+    () =>
+      readLazyValue('tripIds', values.tripIds) ??
+      routes.map(route => listTripIds(getRouteSchedule(route.id))),
   );
 
   const getShape = memoize(
     (routeId: string, directionId: DirectionId) => {
       const directions = routesById.get(routeId)?.directions ?? [];
       const shape = directions.some(({ id }) => id === directionId)
-        ? readLazyValue(values.shape(routeId, directionId), [])
-        : [];
-      return decodeShape(shape);
+        ? readLazyValue('shape', values.shape(routeId, directionId))
+        : null;
+      return decodeShape(shape ?? []);
     },
     (routeId, directionId) => `${directionId}/${routeId}`,
   );

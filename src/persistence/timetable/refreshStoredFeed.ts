@@ -20,8 +20,10 @@ export interface FeedDependencies {
 }
 
 interface RefreshOptions {
-  /** The manifest of the timetable in use; null when none is readable. */
+  /** Null when no stored timetable can be opened. */
   current: Manifest | null;
+  /** True when a value of `current` is unreadable, which a 304 would not repair. */
+  hasUnreadableValue: boolean;
   signal: AbortSignal;
   onProgress(progress: RefreshProgress): void;
 }
@@ -29,9 +31,12 @@ interface RefreshOptions {
 /** Brings the store up to date. The result has the current generation when nothing changed. */
 export async function refreshStoredFeed(
   { store, client, feedUrl, getNow }: FeedDependencies,
-  { current, signal, onProgress }: RefreshOptions,
+  { current, hasUnreadableValue, signal, onProgress }: RefreshOptions,
 ): Promise<Manifest> {
-  const etags = current?.feedUrl === feedUrl ? getEtags(current) : NO_ETAGS;
+  const etags =
+    current?.feedUrl === feedUrl && !hasUnreadableValue
+      ? getEtags(current)
+      : NO_ETAGS;
   const download = await downloadStaticFeed(client, {
     etags,
     signal,

@@ -40,6 +40,10 @@ export function decodeSchedule(schedule: StoredSchedule): RouteSchedule {
   };
 }
 
+export function listTripIds({ patterns }: RouteSchedule): string[] {
+  return patterns.flatMap(({ trips }) => trips.map(trip => trip.id));
+}
+
 function encodeTrip(trip: Trip): StoredTrip {
   const { id, daysOfWeek, validFrom, validTo } = trip;
   const { arrivalMinutes, departureMinutes } = trip;

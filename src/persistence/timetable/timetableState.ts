@@ -28,6 +28,8 @@ export interface TimetableStore {
   /** Refreshes a missing or stale timetable, unless Retry-After forbids it. */
   refreshIfStale(): void;
   abortRefresh(): void;
+  /** Restores a timetable that an unreadable schedule closed, until a lookup needs that schedule again. */
+  reopenTimetable(): void;
   /** Call it once nothing reads from an earlier `timetable`. */
   removeOldGenerations(): void;
 }

@@ -2,8 +2,8 @@ import attempt from 'lodash/attempt';
 import { FeedError } from '../../domain/feed/feedError';
 import { isFeedStale } from '../../domain/feed/isFeedStale';
 import type { Timetable } from '../../domain/timetable/model';
-import { getFetchedAt, readManifest } from './manifest';
-import { openTimetable } from './openTimetable';
+import { getFetchedAt, readManifest, type Manifest } from './manifest';
+import { openTimetable, type LazyValueName } from './openTimetable';
 import { refreshStoredFeed, type FeedDependencies } from './refreshStoredFeed';
 import type { TimetableState, TimetableStore } from './timetableState';
 import { removeUnusedValues } from './writeGeneration';
@@ -23,7 +23,8 @@ export function createTimetableStore(
   let runningRefresh: Promise<boolean> | null = null;
   let controller: AbortController | null = null;
   let isStaleCheckQueued = false;
-  let hasDiscardedTimetable = false;
+  let hasUnreadableValue = false;
+  let hasRequestedRepair = false;
   let retryAt = 0;
 
   function setState(changes: Partial<TimetableState>) {
@@ -31,25 +32,44 @@ export function createTimetableStore(
     listeners.forEach(listener => listener());
   }
 
+  /** Opens the timetable of `manifest`, and clears a `manifest` that cannot be opened. */
   function openCache() {
     const timetable =
       manifest && openTimetable(store, manifest, { timeZone, onUnreadable });
-    const fetchedAt = timetable && manifest && getFetchedAt(manifest);
-    return { timetable, fetchedAt };
+    manifest = timetable && manifest;
+    return { timetable, fetchedAt: manifest && getFetchedAt(manifest) };
   }
 
-  function onUnreadable(timetable: Timetable) {
+  async function onUnreadable(timetable: Timetable, valueName: LazyValueName) {
     // The lookup runs during a render, in which no state may change.
-    queueMicrotask(() => timetable === state.timetable && discardTimetable());
-  }
-
-  function discardTimetable() {
-    setState({ timetable: null, fetchedAt: null, error: { kind: 'storage' } });
+    await Promise.resolve();
+    if (timetable !== state.timetable) {
+      return;
+    }
+    hasUnreadableValue = true;
+    if (valueName === 'schedule') {
+      setState({
+        timetable: null,
+        fetchedAt: null,
+        error: { kind: 'storage' },
+      });
+    }
     // Storage that corrupts every write would otherwise cause endless downloads.
-    if (!hasDiscardedTimetable) {
-      hasDiscardedTimetable = true;
+    if (!hasRequestedRepair) {
+      hasRequestedRepair = true;
       refreshIfStale();
     }
+  }
+
+  function applyManifest(newManifest: Manifest) {
+    const isUnchanged = newManifest.generation === manifest?.generation;
+    manifest = newManifest;
+    hasUnreadableValue &&= isUnchanged;
+    const cache = isUnchanged
+      ? { timetable: state.timetable, fetchedAt: getFetchedAt(manifest) }
+      : openCache();
+    const error = cache.timetable ? null : { kind: 'storage' as const };
+    setState({ ...cache, progress: null, error });
   }
 
   async function runRefresh(): Promise<boolean> {
@@ -57,24 +77,19 @@ export function createTimetableStore(
       setState({ error: { kind: 'offline' } });
       return false;
     }
-    const current = state.timetable && manifest;
     controller = new AbortController();
     setState({
       progress: { phase: 'downloading', receivedBytes: 0 },
       error: null,
     });
     try {
-      manifest = await refreshStoredFeed(dependencies, {
-        current,
+      const newManifest = await refreshStoredFeed(dependencies, {
+        current: manifest,
+        hasUnreadableValue,
         signal: controller.signal,
         onProgress: progress => setState({ progress }),
       });
-      const cache =
-        manifest.generation === current?.generation
-          ? { timetable: state.timetable, fetchedAt: getFetchedAt(manifest) }
-          : openCache();
-      const error = cache.timetable ? null : { kind: 'storage' as const };
-      setState({ ...cache, progress: null, error });
+      applyManifest(newManifest);
     } catch (cause) {
       if (cause instanceof FeedError) {
         retryAt = cause.retryAfterMs ? getNow() + cause.retryAfterMs : 0;
@@ -100,12 +115,10 @@ export function createTimetableStore(
   function refreshIfStale() {
     // The running refresh may be about to fail on the connection that was lost.
     isStaleCheckQueued = runningRefresh !== null;
-    const { timetable, fetchedAt } = state;
     const isStale =
-      timetable === null ||
-      fetchedAt === null ||
       manifest?.feedUrl !== feedUrl ||
-      isFeedStale(fetchedAt, getNow());
+      hasUnreadableValue ||
+      isFeedStale(getFetchedAt(manifest), getNow());
     if (isStale && getNow() >= retryAt) {
       refreshTimetable();
     }
@@ -122,6 +135,11 @@ export function createTimetableStore(
     abortRefresh() {
       isStaleCheckQueued = false;
       controller?.abort();
+    },
+    reopenTimetable() {
+      if (manifest && !state.timetable) {
+        setState({ ...openCache(), error: null });
+      }
     },
     removeOldGenerations() {
       if (state.timetable && state.progress?.phase !== 'converting') {

@@ -15,7 +15,7 @@ import {
   writeManifest,
   type Manifest,
 } from './manifest';
-import { encodeSchedule } from './scheduleEncoding';
+import { encodeSchedule, listTripIds } from './scheduleEncoding';
 
 /** Serializing all stops of a large feed at once would block the UI for several frames. */
 const STOPS_PER_PAGE = 2000;
@@ -59,7 +59,10 @@ export function* writeGeneration(
       values.routes,
       feed.routes.map(({ route }) => route),
     );
-    writeValue(values.tripIds, feed.routes.map(listTripIds));
+    writeValue(
+      values.tripIds,
+      feed.routes.map(({ schedule }) => listTripIds(schedule)),
+    );
     yield* runSubtask(0.1, 1, visitItems(feed.routes, writeRoute));
     const manifest = {
       generation,
@@ -91,8 +94,4 @@ export function removeUnusedValues(
     unusedKeys.forEach(key => store.remove(key));
     store.trim();
   }
-}
-
-function listTripIds({ schedule }: ConvertedRoute): string[] {
-  return schedule.patterns.flatMap(({ trips }) => trips.map(trip => trip.id));
 }
