@@ -1,32 +1,19 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
+const viewLayers = ['navigators', 'screens', 'components'];
+const reactLayers = [...viewLayers, 'hooks', 'contexts', 'theme'];
+
 /** Directories of src/ that each layer must not import, besides dev/ and platform/. */
 const forbiddenImportsByLayer = {
   navigators: [],
   screens: ['navigators'],
   components: ['navigators', 'screens'],
-  hooks: ['navigators', 'screens', 'components'],
-  contexts: ['navigators', 'screens', 'components'],
-  theme: ['navigators', 'screens', 'components', 'hooks', 'api', 'persistence'],
-  api: ['navigators', 'screens', 'components', 'hooks', 'contexts', 'theme'],
-  persistence: [
-    'navigators',
-    'screens',
-    'components',
-    'hooks',
-    'contexts',
-    'theme',
-  ],
-  domain: [
-    'navigators',
-    'screens',
-    'components',
-    'hooks',
-    'contexts',
-    'theme',
-    'api',
-    'persistence',
-  ],
+  hooks: viewLayers,
+  contexts: viewLayers,
+  theme: [...viewLayers, 'hooks', 'api', 'persistence'],
+  api: reactLayers,
+  persistence: reactLayers,
+  domain: [...reactLayers, 'api', 'persistence'],
 };
 
 const phoneOnlyPackages = [
@@ -142,9 +129,32 @@ const phoneRuntimeRules = {
   },
 };
 
+/** React Native's configuration has no pattern for `.mts` files. */
+const includeMtsFiles = config =>
+  config.files?.includes('**/*.ts')
+    ? { ...config, files: [...config.files, '**/*.mts'] }
+    : config;
+
+const testRules = {
+  files: [...testFiles, 'e2e/*.spec.ts'],
+  rules: {
+    'jest/expect-expect': [
+      'error',
+      { assertFunctionNames: ['expect', 'expect*', 'expect.*', 'fc.assert'] },
+    ],
+  },
+};
+
+const playwrightRules = {
+  files: ['e2e/*.spec.ts'],
+  settings: { jest: { globalPackage: './support/test' } },
+  // The second argument of Playwright's `expect` is a message.
+  rules: { 'jest/valid-expect': ['warn', { maxArgs: 2 }] },
+};
+
 module.exports = [
-  { ignores: ['android/', 'ios/', 'coverage/', 'test-results/'] },
-  ...reactNativeConfig,
+  { ignores: ['android/', 'ios/', 'coverage/', 'test-results/', 'vendor/'] },
+  ...reactNativeConfig.map(includeMtsFiles),
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
@@ -159,4 +169,6 @@ module.exports = [
   restrictImports(['App.tsx'], platformPatterns),
   ...layerRules,
   phoneRuntimeRules,
+  testRules,
+  playwrightRules,
 ];
