@@ -1,7 +1,9 @@
 import isNil from 'lodash/isNil';
 import omitBy from 'lodash/omitBy';
+import { ValidationError } from 'yup';
 import type { Instant } from '../../src/domain/time/calendar';
 import type { Feed } from '../fixtures/feedTypes';
+import { getFeedIndex } from './feedIndex';
 import { removeStops } from './removeStops';
 import {
   DEFAULT_SWITCHES,
@@ -50,6 +52,12 @@ export class ServerState {
 
   setSwitches(changes: Partial<Switches>): void {
     switchesSchema.validateSync(changes);
+    const unknownStopId = changes.removedStopIds?.find(
+      stopId => !getFeedIndex(this.sourceFeed).tripsByStopId.has(stopId),
+    );
+    if (unknownStopId !== undefined) {
+      throw new ValidationError(`stopId "${unknownStopId}" is not in the feed`);
+    }
     this.switches = { ...this.switches, ...omitBy(changes, isNil) };
     if (changes.removedStopIds) {
       this.setFeed(this.sourceFeed);

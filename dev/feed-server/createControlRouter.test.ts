@@ -88,6 +88,12 @@ it.each([
     { stops: { errorStatus: 200 } },
     'stops.errorStatus must be greater than or equal to 400',
   ],
+  [
+    'PATCH',
+    '/switches',
+    { removedStopIds: ['X'] },
+    'stopId "X" is not in the feed',
+  ],
   ['PATCH', '/switches', undefined, 'needs a body'],
   [
     'PATCH',

@@ -27,7 +27,10 @@ export function createServerApp(
     )
     .use(compression())
     .use((_request, response, next) => {
-      response.set('Cache-Control', 'no-store');
+      response.set({
+        'Cache-Control': 'no-store',
+        Date: new Date(state.getNow()).toUTCString(),
+      });
       next();
     })
     .use('/control', createControlRouter(state))

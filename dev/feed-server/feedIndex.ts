@@ -88,7 +88,8 @@ function indexTrip(
   const route = routesById.get(trip.routeId);
   const first = stopTimes[0];
   const last = stopTimes.at(-1);
-  if (!route || !first || !last || first === last) {
+  const hasWeekdays = Array.isArray(trip.daysOfWeek);
+  if (!route || !hasWeekdays || !first || !last || first === last) {
     return null;
   }
   return {

@@ -76,6 +76,14 @@ describe('static collections', () => {
     expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
   });
 
+  it('keeps the live data of valid trips beside a trip without daysOfWeek', async () => {
+    const invalidTrip = { ...T1, id: 'X', daysOfWeek: null as never };
+    const server = await startTestServer({
+      feed: buildFeed({ trips: [invalidTrip, T1] }),
+    });
+    expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
+  });
+
   it('keeps the live data of valid trips beside a null record', async () => {
     const feed = { ...buildFeed({ trips: [T1] }), trips: [null as never, T1] };
     const server = await startTestServer({ feed });
