@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
+import { getButton } from '../../dev/testing/screenQueries';
 import {
   countMountedComponents,
   trackRenders,
@@ -12,8 +13,6 @@ import { DAY_MS, MINUTE_MS } from '../../src/domain/time/durations';
 import { renderTimetable, TIMETABLE_PATH } from './renderTimetable';
 
 const EXPRESS = buildTrip({ id: 'X1', calls: ['A 09:00', 'C 10:30'] });
-
-const getCell = (name: string | RegExp) => screen.getByRole('button', { name });
 
 function formatMinutes(minutes: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
@@ -25,7 +24,7 @@ test('acceptance 11: offline, a cached timetable shows its times and a live scre
   await app.restartApp({ path: TIMETABLE_PATH });
   expect(screen.getByText('11:00')).toBeOnTheScreen();
 
-  await app.press(getCell(/^B, leaves 11:00/));
+  await app.press(getButton(/^B, leaves 11:00/));
 
   expect(screen.getByText('Offline – scheduled times')).toBeOnTheScreen();
 });
@@ -49,7 +48,7 @@ test('opens a column on the selected date', async () => {
   const app = await renderTimetable([T1]);
   await app.press(screen.getByRole('tab', { name: 'Monday 18 January' }));
 
-  await app.press(getCell('B, leaves 11:00'));
+  await app.press(getButton('B, leaves 11:00'));
 
   expect(app.server.requests.at(-1)).toMatchObject({
     path: '/trips/T1/live',
@@ -69,7 +68,7 @@ test('keeps the date when the direction is swapped', async () => {
 
   await app.press(screen.getByRole('button', { name: 'Swap direction' }));
 
-  expect(getCell('C, leaves 13:00')).toBeOnTheScreen();
+  expect(getButton('C, leaves 13:00')).toBeOnTheScreen();
 });
 
 test('aligns the cells with a stop name that wraps', async () => {
@@ -84,8 +83,8 @@ test('aligns the cells with a stop name that wraps', async () => {
     }),
   );
 
-  expect(getCell(/^B, /)).toHaveStyle({ top: 48, height: 120 });
-  expect(getCell(/^C, /)).toHaveStyle({ top: 168, height: 48 });
+  expect(getButton(/^B, /)).toHaveStyle({ top: 48, height: 120 });
+  expect(getButton(/^C, /)).toHaveStyle({ top: 168, height: 48 });
 });
 
 test('re-renders no cell while the clock changes no label', async () => {
@@ -132,6 +131,16 @@ describe('80 trips with 110 stops', () => {
     await renderTimetable(trips);
 
     expect(countMountedComponents('TimeCell')).toBeLessThan(500);
+  });
+
+  test('mount only the stop names near the viewport', async () => {
+    await renderTimetable(trips);
+
+    const stopCells = screen.getAllByTestId('timetable-stop-cell', {
+      includeHiddenElements: true,
+    });
+
+    expect(stopCells.length).toBeLessThan(50);
   });
 
   test('mount the last row after a scroll to it', async () => {

@@ -54,7 +54,7 @@ export function GridBody({
           <View key={row.key} style={[styles.stripe, { top, height }]} />
         ))}
         <StopColumn
-          rows={grid.rows}
+          rowLayouts={renderedRows}
           width={stopColumnWidth}
           onRowLayout={setRowHeight}
         />

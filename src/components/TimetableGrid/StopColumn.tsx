@@ -5,51 +5,53 @@ import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { ThemedText } from '../ui/ThemedText';
-import { MIN_ROW_HEIGHT, ROW_PADDING } from './useRowLayouts';
+import { MIN_ROW_HEIGHT, ROW_PADDING, type RowLayout } from './useRowLayouts';
 
 interface Props {
-  rows: GridRow[];
+  /** The rows inside the render window. */
+  rowLayouts: RowLayout[];
   width: number;
   onRowLayout(rowKey: string, height: number): void;
 }
 
+/** Hidden from screen readers, since each time cell names its stop. */
+export function StopColumn({ rowLayouts, width, onRowLayout }: Props) {
+  const styles = useThemedStyles(createStyles);
+  const paddingTop = rowLayouts[0]?.top;
+  return (
+    <View aria-hidden style={[styles.column, { width, paddingTop }]}>
+      {rowLayouts.map(({ row }) => (
+        <StopCell key={row.key} row={row} onRowLayout={onRowLayout} />
+      ))}
+    </View>
+  );
+}
+
+interface StopCellProps extends Pick<Props, 'onRowLayout'> {
+  row: GridRow;
+}
+
 const KIND_LABELS = { arrival: 'arr', departure: 'dep' };
 
-/** Hidden from screen readers, since each time cell names its stop. */
-export const StopColumn = memo(function StopColumn({
-  rows,
-  width,
-  onRowLayout,
-}: Props) {
+const StopCell = memo(function StopCell({ row, onRowLayout }: StopCellProps) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   return (
-    <View aria-hidden style={[styles.column, { width }]}>
-      {rows.map(row => (
-        <View
-          key={row.key}
-          testID="timetable-stop-cell"
-          onLayout={event =>
-            onRowLayout(row.key, event.nativeEvent.layout.height)
-          }
-          style={[styles.cell, !isLargeText && styles.inlineCell]}
-        >
-          {row.kind !== 'departure' && (
-            <ThemedText variant="label" style={styles.name}>
-              {row.stop.name}
-            </ThemedText>
-          )}
-          {row.kind !== 'call' && (
-            <ThemedText
-              variant="metadata"
-              color="textMuted"
-              style={styles.kind}
-            >
-              {KIND_LABELS[row.kind]}
-            </ThemedText>
-          )}
-        </View>
-      ))}
+    <View
+      testID="timetable-stop-cell"
+      onLayout={event => onRowLayout(row.key, event.nativeEvent.layout.height)}
+      style={[styles.cell, !isLargeText && styles.inlineCell]}
+    >
+      {row.kind !== 'departure' && (
+        <ThemedText variant="label" style={styles.name}>
+          {row.stop.name}
+        </ThemedText>
+      )}
+      {row.kind !== 'call' && (
+        <ThemedText variant="metadata" color="textMuted" style={styles.kind}>
+          {KIND_LABELS[row.kind]}
+        </ThemedText>
+      )}
     </View>
   );
 });

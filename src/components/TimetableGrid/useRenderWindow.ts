@@ -6,7 +6,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 
-/** The vertical range, from the top of the grid, in which time cells are mounted. */
+/** The vertical range, from the top of the grid, in which rows are mounted. */
 export interface RenderWindow {
   top: number;
   bottom: number;

@@ -11,7 +11,10 @@ export interface RowLayout {
   height: number;
 }
 
-/** Positions the rows by the heights that the stop column measures, so that names can wrap. */
+/**
+ * Positions the rows by the heights that the stop column measures, so that names
+ * can wrap. A row that has never been mounted counts as `MIN_ROW_HEIGHT`.
+ */
 export function useRowLayouts(rows: GridRow[]) {
   const [heights, setHeights] = useState<Record<string, number>>({});
 
