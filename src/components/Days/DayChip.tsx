@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { joinSpokenParts } from '../../domain/text/joinText';
 import type { IsoDate } from '../../domain/time/calendar';
 import { formatLongDate, formatShortDate } from '../../domain/time/formatTime';
-import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -10,6 +9,7 @@ import { ThemedText } from '../ui/ThemedText';
 
 interface Props {
   date: IsoDate;
+  minWidth: number;
   isSelected: boolean;
   isToday: boolean;
   onSelect(date: IsoDate): void;
@@ -18,9 +18,14 @@ interface Props {
 /** The space around a chip, which belongs to its touch target. */
 export const DAY_CHIP_MARGIN = 3;
 
-export function DayChip({ date, isSelected, isToday, onSelect }: Props) {
+export function DayChip({
+  date,
+  minWidth,
+  isSelected,
+  isToday,
+  onSelect,
+}: Props) {
   const styles = useThemedStyles(createStyles);
-  const isLargeText = useIsLargeText();
   const [weekday, dayOfMonth] = formatShortDate(date).split(' ');
   const color = isSelected ? 'onPrimary' : 'textSecondary';
   return (
@@ -29,7 +34,7 @@ export function DayChip({ date, isSelected, isToday, onSelect }: Props) {
       aria-label={joinSpokenParts(formatLongDate(date), isToday && 'today')}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
-      style={[styles.target, isLargeText ? styles.fourPerRow : styles.oneRow]}
+      style={[styles.target, { width: minWidth }]}
     >
       <View
         style={[
@@ -51,9 +56,11 @@ export function DayChip({ date, isSelected, isToday, onSelect }: Props) {
 
 const createStyles = ({ colors, radius, space, touchTarget }: Theme) =>
   StyleSheet.create({
-    target: { padding: DAY_CHIP_MARGIN, borderRadius: radius.control },
-    oneRow: { flex: 1 },
-    fourPerRow: { width: '25%' },
+    target: {
+      flexGrow: 1,
+      padding: DAY_CHIP_MARGIN,
+      borderRadius: radius.control,
+    },
     chip: {
       minHeight: touchTarget,
       alignItems: 'center',

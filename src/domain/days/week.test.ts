@@ -1,4 +1,4 @@
-import { getWeek } from './week';
+import { formatWeek, getWeek } from './week';
 
 const TODAY = '2027-01-15';
 const VALID_2027 = {
@@ -48,4 +48,11 @@ test('has no step to a week without a valid date', () => {
     previousWeekDate: null,
     nextWeekDate: null,
   });
+});
+
+test.each([
+  ['2027-01-15', '15 – 21 Jan'],
+  ['2027-01-29', '29 Jan – 4 Feb'],
+])('formats the week of %s as "%s"', (date, expected) => {
+  expect(formatWeek(getWeek(date, TODAY, VALID_2027))).toBe(expected);
 });

@@ -6,7 +6,7 @@ import {
   getIsoWeekday,
   type IsoDate,
 } from '../time/calendar';
-import { formatShortDate } from '../time/formatTime';
+import { moment } from '../time/zonedMoment';
 import type { Timetable } from '../timetable/model';
 
 const DAYS_PER_WEEK = 7;
@@ -49,7 +49,10 @@ export function getWeek(
   };
 }
 
-/** Returns "Fri 15 Jan – Thu 21 Jan". */
+/** Returns "15 – 21 Jan" or "29 Jan – 4 Feb". */
 export function formatWeek({ firstDate, lastDate }: Week): string {
-  return `${formatShortDate(firstDate)} – ${formatShortDate(lastDate)}`;
+  const first = moment.utc(firstDate);
+  const last = moment.utc(lastDate);
+  const firstFormat = first.isSame(last, 'month') ? 'D' : 'D MMM';
+  return `${first.format(firstFormat)} – ${last.format('D MMM')}`;
 }
