@@ -11,7 +11,7 @@ test('finds a direct coach offline and opens it with both stops marked', async (
   await page.getByRole('button', { name: 'From, Choose a stop' }).click();
   await page.getByRole('searchbox').fill('ferrytoll');
   await page.getByRole('button', { name: /^Ferrytoll/ }).click();
-  await page.getByRole('button', { name: 'To, Choose a stop' }).click();
+  await page.getByRole('heading', { name: 'Travel to' }).waitFor();
   await page.getByRole('searchbox').fill('broxden');
   await page.getByRole('button', { name: /^Perth Broxden/ }).click();
   await page.getByRole('button', { name: /^Route 10, leaves 10:36/ }).click();

@@ -3,11 +3,9 @@ import { buildFeed } from '../../dev/fixtures/buildFeed';
 import type { FeedTrip } from '../../dev/fixtures/feedTypes';
 import { N1, T1 } from '../../dev/fixtures/sampleTrips';
 import { renderApp, type RenderAppOptions } from '../../dev/testing/renderApp';
+import { getButton, getTab } from '../../dev/testing/screenQueries';
 import { trackRenders } from '../../dev/testing/trackRenders';
 import { STOP_POLL_INTERVAL_MS } from '../../src/hooks/useLiveDepartures';
-
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
 
 /** Opens the direct coaches from B to C. */
 function renderResults(trips: FeedTrip[], options?: Partial<RenderAppOptions>) {
@@ -46,6 +44,12 @@ test('marks both stops on the Service page', async () => {
   expect(getButton(/^C, .*To here/i)).toBeOnTheScreen();
 });
 
+test('has no day chips for stops that no coach connects', async () => {
+  await renderResults([T1], { path: 'direct-coaches?fromStopId=C&toStopId=A' });
+
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
 test('steps a week forward', async () => {
   const app = await renderResults([{ ...T1, validFrom: '2027-01-22' }]);
 
@@ -57,7 +61,7 @@ test('steps a week forward', async () => {
 test('reveals the coaches that have left today', async () => {
   const app = await renderResults([T1], { now: '2027-01-15T13:00:00Z' });
 
-  await app.press(getButton('Show 1 earlier coach'));
+  await app.press(getButton('1 earlier coach'));
 
   expect(getButton(/leaves 11:00/)).toBeOnTheScreen();
 });
@@ -85,7 +89,7 @@ test('keeps the schedule under the error banner when live times fail', async () 
 
 test('stops polling while another day is selected', async () => {
   const app = await renderResults([T1]);
-  await app.press(screen.getByRole('tab', { name: 'Monday 18 January' }));
+  await app.press(getTab('Monday 18 January'));
   const requestCount = app.server.requests.length;
 
   await app.advanceTime(STOP_POLL_INTERVAL_MS, STOP_POLL_INTERVAL_MS);

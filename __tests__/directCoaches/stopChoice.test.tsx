@@ -3,11 +3,9 @@ import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
 import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
+import { getButton, getHeading } from '../../dev/testing/screenQueries';
 
 const feed = buildFeed({ trips: [T1] });
-
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
 
 async function chooseStop(
   app: RenderedApp,
@@ -24,13 +22,22 @@ test('finds a coach from the Routes tab, offline', async () => {
   await app.press(getButton(/^Find a direct coach/));
 
   await chooseStop(app, 'From', 'A');
-  await chooseStop(app, 'To', 'C');
+  await app.press(getButton('C, route R1'));
 
   expect(
     getButton(
       'Route R1, leaves 10:00, arrives 12:00, 2 h, 1 stop between · Last coach',
     ),
   ).toBeOnTheScreen();
+});
+
+test('keeps From when the To list that follows it is closed', async () => {
+  const app = await renderApp({ feed, path: 'direct-coaches' });
+  await chooseStop(app, 'From', 'A');
+
+  await app.press(getButton('Back'));
+
+  expect(getButton('From, A')).toBeOnTheScreen();
 });
 
 test('offers only the reachable stops as To', async () => {
@@ -46,9 +53,7 @@ test('asks for From first when To is pressed without it', async () => {
 
   await app.press(getButton('To, Choose a stop'));
 
-  expect(
-    screen.getByRole('heading', { name: 'Travel from' }),
-  ).toBeOnTheScreen();
+  expect(getHeading('Travel from')).toBeOnTheScreen();
 });
 
 test('keeps To when the new From reaches it', async () => {
@@ -62,7 +67,7 @@ test('keeps To when the new From reaches it', async () => {
   expect(getButton('To, C')).toBeOnTheScreen();
 });
 
-test('clears To when the new From does not reach it', async () => {
+test('asks for To again when the new From does not reach it', async () => {
   const app = await renderApp({
     feed,
     path: 'direct-coaches?fromStopId=A&toStopId=B',
@@ -70,7 +75,7 @@ test('clears To when the new From does not reach it', async () => {
 
   await chooseStop(app, 'From', 'C');
 
-  expect(getButton('To, Choose a stop')).toBeOnTheScreen();
+  expect(getHeading('Travel to')).toBeOnTheScreen();
 });
 
 test('explains a From stop that no coach leaves', async () => {

@@ -30,7 +30,7 @@ export function DirectCoachGapState({
         <EmptyState
           icon="map-marker-off-outline"
           title="No direct coach between these stops"
-          description="No coach calls at both in this order."
+          description="This journey needs a change, or a different stop."
           action={chooseAction}
         />
       );

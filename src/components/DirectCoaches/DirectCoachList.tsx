@@ -3,16 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Ride } from '../../domain/directCoaches/directCoachResult';
 import type { StopPair } from '../../domain/directCoaches/reachableStops';
-import { formatCount } from '../../domain/text/formatCount';
+import type { IsoDate } from '../../domain/time/calendar';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useDirectCoachDay } from '../../hooks/useDirectCoachDay';
 import { useToday } from '../../hooks/useToday';
-import type { IsoDate } from '../../domain/time/calendar';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { DayPicker } from '../Days/DayPicker';
 import { LiveStatusBanner } from '../Live/LiveStatusBanner';
-import { ActionButton } from '../ui/ActionButton';
+import { DepartedCoachesToggle } from './DepartedCoachesToggle';
 import { DirectCoachCard } from './DirectCoachCard';
 import { DirectCoachGapState } from './DirectCoachGapState';
 
@@ -41,19 +40,24 @@ export function DirectCoachList({
   const { departed, remaining, gap } = day;
 
   const header = (
-    <View style={styles.header}>
-      {stopPairCard}
-      <DayPicker selectedDate={date} onSelect={setSelectedDate} />
-      <LiveStatusBanner banner={banner} onRetry={refresh} />
-      {departed.length > 0 && (
-        <ActionButton
-          variant="outlined"
-          icon={showsDeparted ? 'chevron-up' : 'history'}
-          label={`${showsDeparted ? 'Hide' : 'Show'} ${formatCount(departed.length, 'earlier coach', 'earlier coaches')}`}
+    <>
+      <View style={styles.controls}>
+        {stopPairCard}
+        {gap?.kind !== 'unreachable' && (
+          <DayPicker selectedDate={date} onSelect={setSelectedDate} />
+        )}
+        <LiveStatusBanner banner={banner} onRetry={refresh} />
+      </View>
+      {departed.length > 0 ? (
+        <DepartedCoachesToggle
+          coachCount={departed.length}
+          isExpanded={showsDeparted}
           onPress={() => setShowsDeparted(!showsDeparted)}
         />
+      ) : (
+        <View style={styles.spacer} />
       )}
-    </View>
+    </>
   );
 
   return (
@@ -81,10 +85,10 @@ export function DirectCoachList({
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    header: {
+    controls: {
       gap: space.sm,
       paddingHorizontal: space.gutter,
       paddingTop: space.xs,
-      paddingBottom: 10,
     },
+    spacer: { height: space.md },
   });

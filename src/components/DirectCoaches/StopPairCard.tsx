@@ -16,7 +16,7 @@ interface Props {
   onSwap(): void;
 }
 
-const FIELD_LABEL_WIDTH = 44;
+const FIELD_LABEL_WIDTH = 38;
 
 export function StopPairCard({
   from,
@@ -81,9 +81,9 @@ const createStyles = ({ colors, radius, space, touchTarget }: Theme) =>
     card: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: space.md,
+      gap: space.sm,
       paddingLeft: 14,
-      paddingRight: 10,
+      paddingRight: space.sm,
       borderRadius: radius.card,
       backgroundColor: colors.surfaceMuted,
     },

@@ -20,6 +20,9 @@ export function ChooseStopScreen({
     (stopIds: StopPairIds) => {
       Keyboard.dismiss();
       navigation.popTo('DirectCoaches', stopIds);
+      if (stopIds.toStopId === undefined) {
+        navigation.navigate('ChooseStop', { ...stopIds, field: 'to' });
+      }
     },
     [navigation],
   );
