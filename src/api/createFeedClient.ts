@@ -31,10 +31,18 @@ export interface CollectionResponse {
   etag: string | null;
 }
 
-/** Both functions reject with a `FeedError`. */
+export interface DatedJson {
+  json: unknown;
+  /** The response's Date header; null when it is absent or invalid. */
+  serverTime: Instant | null;
+}
+
+/** Each function rejects with a `FeedError`. */
 export interface FeedClient {
   /** Requests a live or social resource and returns its parsed, unvalidated body. */
   getJson(path: string, signal?: AbortSignal): Promise<unknown>;
+  /** Like `getJson`, with the time by the server's clock. */
+  getDatedJson(path: string, signal?: AbortSignal): Promise<DatedJson>;
   /** Requests a static collection. The body stays text, since parsing it blocks the thread. */
   getCollection(
     path: string,
@@ -66,17 +74,23 @@ export function createFeedClient(
     return data;
   }
 
+  async function getDatedJson(path: string, signal?: AbortSignal) {
+    const response = await sendRequest(http, {
+      path,
+      limits: LIVE_LIMITS,
+      // A unique URL keeps the phone's HTTP cache from replaying a response.
+      params: { _: uniqueId(`${getNow()}-`) },
+      signal,
+    });
+    return {
+      json: parseFeedJson(getBody(response, path), path),
+      serverTime: Date.parse(response.headers.date) || null,
+    };
+  }
+
   return {
-    async getJson(path, signal) {
-      const response = await sendRequest(http, {
-        path,
-        limits: LIVE_LIMITS,
-        // A unique URL keeps the phone's HTTP cache from replaying a response.
-        params: { _: uniqueId(`${getNow()}-`) },
-        signal,
-      });
-      return parseFeedJson(getBody(response, path), path);
-    },
+    getJson: async (path, signal) => (await getDatedJson(path, signal)).json,
+    getDatedJson,
 
     async getCollection(path, { etag, ...options }) {
       const response = await sendRequest(http, {

@@ -7,7 +7,11 @@ const id = { tripId: 'T1', serviceDate: '2027-01-15' };
 const { signal } = new AbortController();
 
 function createFeed(getJson: () => Promise<unknown>) {
-  return createLiveFeed({ getJson }, 'Europe/London', () => NOW);
+  const getDatedJson = async () => ({
+    json: await getJson(),
+    serverTime: null,
+  });
+  return createLiveFeed({ getDatedJson }, 'Europe/London', () => NOW);
 }
 
 function createHttpError(status: number, retryAfterMs: number | null = null) {

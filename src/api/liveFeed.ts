@@ -1,6 +1,7 @@
 import { HttpStatusCode } from 'axios';
 import pLimit from 'p-limit';
 import { FeedError } from '../domain/feed/feedError';
+import { dateLiveTrip } from '../domain/live/dateLiveTrip';
 import type { LiveResponse } from '../domain/live/liveResponse';
 import type { LiveDeparture, LiveTrip } from '../domain/live/model';
 import type { Instant } from '../domain/time/calendar';
@@ -28,7 +29,7 @@ export interface LiveFeed {
 
 /** The app has one instance, so that the concurrency limit and Retry-After cover all screens. */
 export function createLiveFeed(
-  client: Pick<FeedClient, 'getJson'>,
+  client: Pick<FeedClient, 'getDatedJson'>,
   timeZone: string,
   getNow: () => Instant,
 ): LiveFeed {
@@ -56,8 +57,9 @@ export function createLiveFeed(
 
   async function requestLiveTrip(id: TripInstanceId, signal: AbortSignal) {
     try {
-      const json = await client.getJson(feedPaths.liveTrip(id), signal);
-      return parseLiveTrip(json, id);
+      const path = feedPaths.liveTrip(id);
+      const { json, serverTime } = await client.getDatedJson(path, signal);
+      return { liveTrip: parseLiveTrip(json, id), serverTime };
     } catch (error) {
       if (
         error instanceof FeedError &&
@@ -70,20 +72,19 @@ export function createLiveFeed(
   }
 
   async function requestDepartures(stopId: string, signal: AbortSignal) {
-    const json = await client.getJson(feedPaths.departures(stopId), signal);
+    const path = feedPaths.departures(stopId);
+    const { json } = await client.getDatedJson(path, signal);
     return parseDepartures(json, stopId);
   }
 
   return {
     async fetchLiveTrip(id, signal) {
-      const response = await limitConcurrency(() =>
+      const { data, ...times } = await limitConcurrency(() =>
         sendUnlessBackingOff(() => requestLiveTrip(id, signal)),
       );
-      const fetchedAt = response.data?.fetchedAt ?? Infinity;
-      return {
-        ...response,
-        observedAt: Math.min(response.observedAt, fetchedAt),
-      };
+      return data
+        ? dateLiveTrip({ ...times, data: data.liveTrip }, data.serverTime)
+        : { ...times, data: null };
     },
     fetchDepartures: (stopId, signal) =>
       limitConcurrency(() =>

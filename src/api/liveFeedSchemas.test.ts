@@ -97,3 +97,11 @@ test('throws only FeedError for any JSON in any field', () => {
     fc.check(property, { seed: 1, numRuns: 500 }).counterexample,
   ).toBeNull();
 });
+
+test('drops the seconds of a scheduled time, as the timetable does', () => {
+  const scheduled = '2027-01-15T11:00:30Z';
+
+  expect(parseDepartures([{ ...departure, scheduled }], 'B')).toMatchObject([
+    { scheduled: Date.parse('2027-01-15T11:00:00Z') },
+  ]);
+});

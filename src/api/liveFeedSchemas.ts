@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { array, mixed } from 'yup';
 import { FeedError } from '../domain/feed/feedError';
 import type { LiveDeparture, LiveTrip, TripStatus } from '../domain/live/model';
+import { floorToMinute } from '../domain/time/floorToMinute';
 import type { TripInstanceId } from '../domain/timetable/tripInstance';
 import { feedPaths } from './feedPaths';
 import {
@@ -88,6 +89,8 @@ export function createLiveFeedParser(timeZone: string) {
     // The app classifies delays itself, so it reads `status` for cancellations only.
     return departures.map(({ status, ...departure }) => ({
       ...departure,
+      // The timetable drops seconds, and the two are matched by this instant.
+      scheduled: floorToMinute(departure.scheduled),
       isCancelled: status === 'cancelled',
     }));
   }

@@ -1,4 +1,9 @@
-import { createContext, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { createLiveFeed, type LiveFeed } from '../api/liveFeed';
 import { useFeedClient } from '../hooks/useFeedClient';
 import {
@@ -21,7 +26,7 @@ const LiveFeedContext = createContext<LiveFeedContextValue | null>(null);
 
 /** Holds the live state that all screens share. */
 export function LiveFeedProvider({ children }: PropsWithChildren) {
-  const { configuration, clock } = usePlatformAdapters();
+  const { configuration, clock, isForeground } = usePlatformAdapters();
   const client = useFeedClient('operatorFeedUrl');
   const storedTrips = usePersistentValue(lastKnownTripsDefinition);
   const [value] = useState(() => ({
@@ -31,6 +36,11 @@ export function LiveFeedProvider({ children }: PropsWithChildren) {
     lastKnownStore: createLastKnownStore(storedTrips),
     refreshedTripIds: new Set<string>(),
   }));
+  // The phone can end the process at any time once the app is in the background.
+  useEffect(
+    () => isForeground.subscribe(value.lastKnownStore.flush),
+    [isForeground, value],
+  );
   return <LiveFeedContext value={value}>{children}</LiveFeedContext>;
 }
 

@@ -9,15 +9,9 @@ import type { Stop } from '../domain/timetable/model';
 import { useClockSelector } from './useClockSelector';
 import { useIsOnline, useIsScreenActive } from './useDeviceState';
 import { useLastKnownTrips } from './useLastKnownTrips';
-import { STOP_POLL_INTERVAL_MS } from './useLiveDepartures';
 import { useLiveQueries } from './useLiveQueries';
-import { liveTripResource } from './useLiveTrip';
+import { slowLiveTripResource } from './useLiveTrip';
 import { useTimetable } from './useTimetable';
-
-const arrivingTripResource = {
-  ...liveTripResource,
-  pollIntervalMs: STOP_POLL_INTERVAL_MS,
-};
 
 /** Returns the stop's arrivals, with live times from a bounded number of live trips. */
 export function useArrivalBoard(stop: Stop, isEnabled: boolean) {
@@ -30,7 +24,7 @@ export function useArrivalBoard(stop: Stop, isEnabled: boolean) {
       : [],
   );
   const queries = useLiveQueries(
-    arrivingTripResource,
+    slowLiveTripResource,
     trackedIds,
     useIsScreenActive(),
   );

@@ -6,11 +6,9 @@ import { SECOND_MS } from '../domain/time/durations';
 import { useIsOnline, useIsScreenActive } from './useDeviceState';
 import { useLiveQueries, type LiveResource } from './useLiveQueries';
 
-export const STOP_POLL_INTERVAL_MS = 30 * SECOND_MS;
-
 export const liveDeparturesResource: LiveResource<string, LiveDeparture[]> = {
   name: 'liveDepartures',
-  pollIntervalMs: STOP_POLL_INTERVAL_MS,
+  pollIntervalMs: 30 * SECOND_MS,
   isFinal: () => false,
   fetchResponse: (feed, stopId, signal) => feed.fetchDepartures(stopId, signal),
   listObservations: listDepartureObservations,

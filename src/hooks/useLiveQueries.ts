@@ -8,7 +8,7 @@ import type { LiveFeed } from '../api/liveFeed';
 import { useLiveFeedContext } from '../contexts/LiveFeedContext';
 import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
 import { getItem } from '../domain/getItem';
-import type { TripObservation } from '../domain/live/lastKnown';
+import type { LastKnownTrips, TripObservation } from '../domain/live/lastKnown';
 import {
   isObservedLater,
   type LiveResponse,
@@ -22,7 +22,7 @@ export interface LiveResource<Id, Data> {
   name: string;
   pollIntervalMs: number;
   /** True when `data` ends the polling. */
-  isFinal(data: Data): boolean;
+  isFinal(data: Data, lastKnownTrips: LastKnownTrips): boolean;
   fetchResponse(
     feed: LiveFeed,
     id: Id,
@@ -78,7 +78,8 @@ export function useLiveQueries<Id, Data>(
         fetchNewestResponse(id, signal),
       enabled: isEnabled,
       refetchInterval: ({ state }: { state: { data?: LiveResponse<Data> } }) =>
-        state.data && resource.isFinal(state.data.data)
+        state.data &&
+        resource.isFinal(state.data.data, lastKnownStore.getValue())
           ? false
           : resource.pollIntervalMs,
       // `enabled` already covers connectivity and the app state.

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import type { LastKnownTrip } from '../domain/live/lastKnown';
 import {
-  hasTripEnded,
   isTripDataMissing,
   selectLiveBanner,
   type LiveBanner,
@@ -12,6 +11,7 @@ import {
 } from '../domain/live/liveResponse';
 import type { LiveTrip } from '../domain/live/model';
 import { listTripObservations } from '../domain/live/tripObservations';
+import { hasTripEnded } from '../domain/live/tripStatus';
 import { SECOND_MS } from '../domain/time/durations';
 import {
   getTripInstanceKey,
@@ -22,12 +22,18 @@ import { useIsOnline, useIsScreenActive } from './useDeviceState';
 import { useLastKnownTrip } from './useLastKnownTrips';
 import { useLiveQueries, type LiveResource } from './useLiveQueries';
 
-export const liveTripResource: LiveResource<TripInstanceId, LiveTrip | null> = {
+const liveTripResource: LiveResource<TripInstanceId, LiveTrip | null> = {
   name: 'liveTrip',
   pollIntervalMs: 15 * SECOND_MS,
   isFinal: hasTripEnded,
   fetchResponse: (feed, id, signal) => feed.fetchLiveTrip(id, signal),
   listObservations: listTripObservations,
+};
+
+/** For live trips that are polled without their Service page. */
+export const slowLiveTripResource = {
+  ...liveTripResource,
+  pollIntervalMs: 30 * SECOND_MS,
 };
 
 export interface LiveTripState {

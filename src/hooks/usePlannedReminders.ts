@@ -11,7 +11,7 @@ import { getTripInstanceKey } from '../domain/timetable/tripInstance';
 import { useIsForeground, useIsOnline } from './useDeviceState';
 import { useLastKnownTrips } from './useLastKnownTrips';
 import { useLiveQueries } from './useLiveQueries';
-import { liveTripResource } from './useLiveTrip';
+import { slowLiveTripResource } from './useLiveTrip';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useReminderRecords } from './useSavedTrips';
 import { useStableValue } from './useStableValue';
@@ -35,7 +35,7 @@ export function usePlannedReminders(
     needsLiveTimes(trip, id => isReminderSent(records[id], now), now),
   );
   const { responses } = useLiveQueries(
-    liveTripResource,
+    slowLiveTripResource,
     useStableValue(
       polledTrips.map(({ tripId, serviceDate }) => ({ tripId, serviceDate })),
     ),

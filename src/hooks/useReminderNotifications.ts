@@ -4,6 +4,7 @@ import { usePersistentValue } from '../contexts/PersistentValuesContext';
 import type { Clock, NotificationAdapter } from '../contexts/platformAdapters';
 import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
 import {
+  createReminderRecord,
   getReminderChanges,
   type ReminderRecords,
 } from '../domain/savedTrips/reminderChanges';
@@ -32,7 +33,6 @@ export function useReminderNotifications(
     if (permission === undefined) {
       return;
     }
-
     runSerially(() =>
       reconcileNotifications(plannedReminders, notifications, records, clock),
     ).catch(onError);
@@ -66,8 +66,10 @@ async function reconcileNotifications(
   await Promise.all([
     ...toSchedule.map(async reminder => {
       await notifications.scheduleNotification(reminder);
-      const { id, triggerAt, body } = reminder;
-      records.setValue({ ...records.getValue(), [id]: { triggerAt, body } });
+      records.setValue({
+        ...records.getValue(),
+        [reminder.id]: createReminderRecord(reminder),
+      });
     }),
     ...idsToCancel.map(id => notifications.cancelNotification(id)),
   ]);

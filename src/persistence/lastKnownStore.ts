@@ -43,6 +43,8 @@ export interface LastKnownStore {
   getValue(): LastKnownTrips;
   subscribe(listener: () => void): () => void;
   recordObservations(observations: TripObservation[], now: Instant): void;
+  /** Writes the observation times, which `recordObservations` alone keeps in memory. */
+  flush(): void;
 }
 
 /**
@@ -73,6 +75,9 @@ export function createLastKnownStore(
         storedTrips.setValue(trips);
       }
       listeners.forEach(listener => listener());
+    },
+    flush() {
+      storedTrips.setValue(trips);
     },
   };
 }

@@ -5,6 +5,7 @@ import type { PersistentValueDefinition } from './persistentValue';
 
 const recordSchema = object({
   triggerAt: number().required(),
+  postponedTo: number(),
   body: string().required(),
 }).required();
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
-import { getDisplayedTime } from '../../domain/departures/callTiming';
+import { getDisplayedTime } from '../../domain/live/callTime';
 import { formatClockTime } from '../../domain/time/formatTime';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { getItem } from '../../domain/getItem';
+import { getDisplayedTime } from '../../domain/live/callTime';
 import {
   createSavedTrip,
   findSavedStopIndexes,
+  listSelectableRoles,
 } from '../../domain/savedTrips/savedStops';
 import { setReminder, type SavedTrip } from '../../domain/savedTrips/savedTrip';
 import { formatStopTimes } from '../../domain/service/formatStopTimes';
@@ -11,12 +13,10 @@ import {
   assignStopRole,
   CALL_KINDS_BY_ROLE,
   hasPassengerStop,
-  listAvailableRoles,
   type PassengerStops,
   type StopRole,
 } from '../../domain/service/passengerStops';
 import type { Service } from '../../domain/service/service';
-import { getDisplayedTime } from '../../domain/service/stopTimes';
 import {
   getTripProgress,
   type TripLiveData,
@@ -59,7 +59,9 @@ export function ServiceStopSheet({
     now => getTripProgress(service, live, now).stopTimes,
   );
   const savedStops = findSavedStopIndexes(instance, savedTrip);
-  const roles = canSave ? listAvailableRoles(instance.pattern, stopIndex) : [];
+  const roles = useClockSelector(now =>
+    canSave ? listSelectableRoles(service, stopTimes, stopIndex, now) : [],
+  );
 
   function saveOrClose(trip: SavedTrip) {
     if (!saveTrip(trip)) {

@@ -1,4 +1,5 @@
 import { getItem } from '../getItem';
+import { getCallPunctuality, getDisplayedTime } from '../live/callTime';
 import type { LastKnownDelay } from '../live/lastKnown';
 import { classifyDelay, type Punctuality } from '../live/punctuality';
 import type { Instant, IsoDate } from '../time/calendar';
@@ -7,7 +8,7 @@ import { getStop } from '../timetable/lookup';
 import type { Timetable } from '../timetable/model';
 import type { CallKind, StopCall } from '../timetable/stopCalls';
 import { getDirectionLabel } from '../timetable/tripInstance';
-import { getDisplayedTime, type CallTiming } from './callTiming';
+import { type CallTiming } from './callTiming';
 
 /** One departure or arrival, as a row shows it. Holds plain values, so that rows compare cheaply. */
 export interface BoardEntry {
@@ -24,6 +25,7 @@ export interface BoardEntry {
   /** From a current response only. */
   expected: Instant | null;
   punctuality: Punctuality;
+  /** Null for a coach that was on time, whose note would add nothing to `scheduled`. */
   lastKnownDelay: LastKnownDelay | null;
   /** "Tomorrow" or a weekday; null today. */
   relativeDay: string | null;
@@ -59,14 +61,13 @@ export function getTimingFields(
   timeZone: string,
 ) {
   const { scheduled, expected, isCancelled, lastKnownDelay } = timing;
-  const punctuality: Punctuality = isCancelled
-    ? { kind: 'cancelled' }
-    : classifyDelay(expected === null ? null : expected - scheduled);
+  const wasOnTime =
+    classifyDelay(lastKnownDelay?.delayMs ?? null).kind === 'onTime';
   return {
     scheduled,
     expected,
-    punctuality,
-    lastKnownDelay,
+    punctuality: getCallPunctuality(timing, isCancelled),
+    lastKnownDelay: wasOnTime ? null : lastKnownDelay,
     relativeDay: formatRelativeDay(getDisplayedTime(timing), now, timeZone),
   };
 }

@@ -1,3 +1,4 @@
+import { getDisplayedTime, type CallTime } from '../live/callTime';
 import type { LastKnownDelay, LastKnownTrips } from '../live/lastKnown';
 import { MAX_LIVE_AGE_MS } from '../live/liveResponse';
 import type { Instant } from '../time/calendar';
@@ -10,13 +11,10 @@ import {
 } from '../timetable/tripInstance';
 
 export const BOARD_WINDOW_MS = 3 * HOUR_MS;
-const GRACE_PERIOD_MS = MINUTE_MS;
+export const GRACE_PERIOD_MS = MINUTE_MS;
 
-/** The schedule and the live data for one departure or arrival. */
-export interface CallTiming {
-  scheduled: Instant;
-  /** From a current response only. Null for a cancelled trip. */
-  expected: Instant | null;
+/** The schedule and the live data for one departure or arrival. A cancelled trip has no `expected`. */
+export interface CallTiming extends CallTime {
   isCancelled: boolean;
   /** Null when `expected` is set or the trip is cancelled. */
   lastKnownDelay: LastKnownDelay | null;
@@ -52,12 +50,6 @@ export function widenRangeByDelays(
     from: range.from - GRACE_PERIOD_MS - Math.max(0, ...delaysMs),
     to: range.to - Math.min(0, ...delaysMs),
   };
-}
-
-export function getDisplayedTime(
-  timing: Pick<CallTiming, 'scheduled' | 'expected'>,
-): Instant {
-  return timing.expected ?? timing.scheduled;
 }
 
 export function hasEnteredWindow(timing: CallTiming, now: Instant): boolean {

@@ -168,6 +168,14 @@ describe('live data', () => {
     expect(getBoard({ time, live }).upcoming).toHaveLength(rowCount);
   });
 
+  test('adds no note for a coach last known to be on time', () => {
+    const live = buildLastKnownState({
+      delay: { delayMs: 60_000, observedAt: parseFridayTime('10:30') },
+    });
+
+    expect(getBoard({ live }).upcoming[0]?.lastKnownDelay).toBeNull();
+  });
+
   test('does not apply a last known delay to a stop that the coach has left', () => {
     const live = buildLastKnownState({
       delay: { delayMs: 7_200_000, observedAt: parseFridayTime('11:30') },
@@ -329,6 +337,12 @@ describe('unconfirmed departures', () => {
     expect(getBoard({ time: '11:10', live }).unconfirmed).toHaveLength(
       rowCount,
     );
+  });
+
+  test('excludes a coach that has reached a later stop', () => {
+    const live = buildLastKnownState({ reachedStopCount: 3 });
+
+    expect(getBoard({ time: '12:10', live }).unconfirmed).toEqual([]);
   });
 
   test('excludes a cancelled coach', () => {

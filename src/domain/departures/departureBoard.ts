@@ -1,4 +1,5 @@
 import partition from 'lodash/partition';
+import { getDisplayedTime } from '../live/callTime';
 import { isStopServed } from '../stops/nearestStops';
 import { getLocalDate, type Instant } from '../time/calendar';
 import { HOUR_MS } from '../time/durations';
@@ -7,7 +8,6 @@ import { listStopCalls } from '../timetable/stopCalls';
 import { getTerminusId, type BoardEntry } from './boardEntry';
 import {
   BOARD_WINDOW_MS,
-  getDisplayedTime,
   hasEnteredWindow,
   hasTimePassed,
   isTimeConfirmed,

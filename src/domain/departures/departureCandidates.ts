@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import { getDisplayedTime } from '../live/callTime';
 import { findLiveCall } from '../live/findLiveCall';
 import type { LastKnownTrip, LastKnownTrips } from '../live/lastKnown';
 import { isResponseCurrent, type LiveResponse } from '../live/liveResponse';
@@ -11,7 +12,6 @@ import { listStopCalls, type StopCall } from '../timetable/stopCalls';
 import {
   createCallTiming,
   findLastKnownTrip,
-  getDisplayedTime,
   widenRangeByDelays,
   type CallTiming,
 } from './callTiming';

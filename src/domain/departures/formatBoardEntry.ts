@@ -1,3 +1,4 @@
+import { getDisplayedTime } from '../live/callTime';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
 import { formatSpokenPunctuality } from '../live/formatPunctuality';
 import { joinSpokenParts } from '../text/joinText';
@@ -6,7 +7,6 @@ import { formatClockTime, formatCountdown } from '../time/formatTime';
 import { MINUTE_MS } from '../time/durations';
 import type { CallKind } from '../timetable/stopCalls';
 import type { BoardEntry } from './boardEntry';
-import { getDisplayedTime } from './callTiming';
 
 /** Returns "7 min" or "Due"; null for a cancelled, overdue or distant coach. */
 export function formatEntryCountdown(

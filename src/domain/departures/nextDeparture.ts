@@ -1,8 +1,9 @@
+import { getDisplayedTime } from '../live/callTime';
 import type { Instant } from '../time/calendar';
 import { DAY_MS, HOUR_MS } from '../time/durations';
 import type { Stop, Timetable } from '../timetable/model';
 import type { BoardEntry } from './boardEntry';
-import { getDisplayedTime, hasTimePassed } from './callTiming';
+import { hasTimePassed } from './callTiming';
 import {
   listDueDepartures,
   type LiveDepartureState,

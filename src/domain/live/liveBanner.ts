@@ -1,5 +1,6 @@
 import { isResponseCurrent, type LiveResponse } from './liveResponse';
 import type { LiveTrip } from './model';
+import { isFinalStatus } from './tripStatus';
 
 export type LiveBanner = 'offline' | 'error' | 'noLiveData';
 
@@ -23,15 +24,11 @@ export function selectLiveBanner({
   return isLiveDataMissing ? 'noLiveData' : null;
 }
 
-export function hasTripEnded(liveTrip: LiveTrip | null | undefined): boolean {
-  return liveTrip?.status === 'completed' || liveTrip?.status === 'cancelled';
-}
-
 /** True when the feed answered with a 404, an empty trip or data that was already stale. */
 export function isTripDataMissing(
   response: LiveResponse<LiveTrip | null> | undefined,
 ): boolean {
-  if (!response || hasTripEnded(response.data)) {
+  if (!response || isFinalStatus(response.data?.status ?? null)) {
     return false;
   }
   const { data, receivedAt } = response;

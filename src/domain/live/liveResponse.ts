@@ -1,5 +1,6 @@
 import type { Instant } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
+import type { Vehicle } from './model';
 
 export const MAX_LIVE_AGE_MS = 5 * MINUTE_MS;
 
@@ -21,6 +22,10 @@ export function isResponseCurrent(
     response !== undefined &&
     now - response.observedAt <= MAX_LIVE_AGE_MS
   );
+}
+
+export function isVehicleStale(vehicle: Vehicle, now: Instant): boolean {
+  return now - vehicle.recordedAt > MAX_LIVE_AGE_MS;
 }
 
 /**

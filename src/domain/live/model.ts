@@ -6,6 +6,7 @@ export type TripStatus = 'scheduled' | 'running' | 'completed' | 'cancelled';
 export interface Vehicle extends Coordinates {
   /** Degrees clockwise from north. */
   heading: number | null;
+  /** By the phone's clock; see `dateLiveTrip`. */
   recordedAt: Instant;
 }
 
@@ -21,6 +22,7 @@ export interface LiveTrip {
   status: TripStatus;
   vehicle: Vehicle | null;
   expected: StopPrediction[];
+  /** By the feed's clock, like the expected times. */
   fetchedAt: Instant;
 }
 

@@ -1,6 +1,4 @@
-import findLastIndex from 'lodash/findLastIndex';
-import type { Instant } from '../time/calendar';
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { HOUR_MS } from '../time/durations';
 import type { Timetable } from '../timetable/model';
 import {
   findTripInstance,
@@ -10,11 +8,11 @@ import {
   type TripInstance,
 } from '../timetable/tripInstance';
 import { getDelayMs } from './departureDelay';
+import { findLiveCall } from './findLiveCall';
 import type { TripObservation } from './lastKnown';
 import type { LiveResponse } from './liveResponse';
-import { findLiveCall } from './findLiveCall';
-import { matchPredictions } from './matchPredictions';
 import type { LiveDeparture, LiveTrip } from './model';
+import { getObservedProgress } from './observedProgress';
 
 /** Covers the largest accepted delay (12 hours) and the 3 hours of past arrivals. */
 const RETENTION_MS = 15 * HOUR_MS;
@@ -27,7 +25,12 @@ export function listTripObservations(
   if (!liveTrip || !instance) {
     return [];
   }
-  const progress = getPredictedProgress(instance, liveTrip, observedAt);
+  const progress = getObservedProgress(
+    timetable,
+    instance,
+    liveTrip,
+    observedAt,
+  );
   const reachedStopCounts = {
     scheduled: 0,
     running: progress?.reachedStopCount ?? null,
@@ -71,38 +74,4 @@ function getIdentityFields(instance: TripInstance) {
     tripInstanceKey: getTripInstanceKey(getTripInstanceId(instance)),
     expiresAt: getScheduledArrival(instance, lastIndex) + RETENTION_MS,
   };
-}
-
-/** Returns the delay at the next predicted stop, and how many stops precede the coach. */
-function getPredictedProgress(
-  instance: TripInstance,
-  liveTrip: LiveTrip,
-  observedAt: Instant,
-) {
-  const reachedBefore = observedAt - MINUTE_MS;
-  const arrivals = matchPredictions(instance, liveTrip.expected).map(
-    ({ arrival }) => arrival,
-  );
-  const nextIndex = arrivals.findIndex(
-    arrival => arrival !== null && arrival > reachedBefore,
-  );
-  const referenceIndex =
-    nextIndex === -1
-      ? findLastIndex(arrivals, arrival => arrival !== null)
-      : nextIndex;
-  const referenceArrival = arrivals[referenceIndex] ?? null;
-  if (referenceArrival === null) {
-    return null;
-  }
-  const delayMs =
-    referenceArrival - getScheduledArrival(instance, referenceIndex);
-  // Feeds omit passed stops, so an earlier stop without a prediction takes this delay.
-  const lastReachedIndex = findLastIndex(
-    arrivals,
-    (arrival, stopIndex) =>
-      (arrival ?? getScheduledArrival(instance, stopIndex) + delayMs) <=
-      reachedBefore,
-    referenceIndex,
-  );
-  return { delayMs, reachedStopCount: lastReachedIndex + 1 };
 }

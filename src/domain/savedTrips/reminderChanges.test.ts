@@ -88,3 +88,10 @@ test.each([
   );
   expect(Object.keys(retainedRecords)).toEqual(ids);
 });
+
+test('updates a reminder when only its postponed time changes', () => {
+  const reminder = { ...buildReminder(2_000_000), postponedTo: 3_000_000 };
+  expect(
+    listTriggers([reminder], buildRecords(2_000_000), ['id'], NOW),
+  ).toEqual([2_000_000]);
+});

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import type { Instant } from '../time/calendar';
 import { DAY_MS, SECOND_MS } from '../time/durations';
@@ -11,10 +13,10 @@ const REPLACEMENT_CUTOFF_MS = 5 * SECOND_MS;
 const RECORD_RETENTION_MS = 2 * DAY_MS;
 
 /** A notification that the phone accepted. It counts as sent once `triggerAt` has passed. */
-export interface ReminderRecord {
-  triggerAt: Instant;
-  body: string;
-}
+export type ReminderRecord = Pick<
+  PlannedReminder,
+  'triggerAt' | 'postponedTo' | 'body'
+>;
 
 /** Indexed by reminder id. */
 export type ReminderRecords = Record<string, ReminderRecord>;
@@ -24,6 +26,12 @@ export interface ReminderChanges {
   idsToCancel: string[];
   /** The existing records that remain valid after the cancellations. */
   retainedRecords: ReminderRecords;
+}
+
+export function createReminderRecord(
+  reminder: PlannedReminder,
+): ReminderRecord {
+  return pick(reminder, 'triggerAt', 'postponedTo', 'body');
 }
 
 export function isReminderSent(
@@ -42,12 +50,11 @@ export function getReminderChanges(
 ): ReminderChanges {
   const plannedIds = plannedReminders.map(({ id }) => id);
 
-  function needsScheduling({ id, triggerAt, body }: PlannedReminder) {
-    const record = records[id];
+  function needsScheduling(reminder: PlannedReminder) {
+    const record = records[reminder.id];
     const isUnchanged =
-      pendingIds.includes(id) &&
-      record?.triggerAt === triggerAt &&
-      record.body === body;
+      pendingIds.includes(reminder.id) &&
+      isEqual(record, createReminderRecord(reminder));
     return !isUnchanged && !isReminderSent(record, now + REPLACEMENT_CUTOFF_MS);
   }
 

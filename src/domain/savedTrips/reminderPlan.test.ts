@@ -52,25 +52,53 @@ test('uses the scheduled time without live data, and states it', () => {
   });
 });
 
-test('follows a later prediction in the foreground, and states it', () => {
-  expect(planReminder({ live: buildPredictionData('11:20:40') })).toMatchObject(
-    {
-      body: 'Coach R1 is expected to reach B at 11:20 London time.',
-      triggerAt: parseFridayTime('11:10'),
-    },
+describe('with a prediction of 11:20:40 in the foreground', () => {
+  const live = buildPredictionData('11:20:40');
+
+  test.each([
+    ['10:30:00', '10:50'],
+    ['10:49:00', '10:51'],
+    ['11:00:59', '11:02'],
+    ['11:09:00', '11:10'],
+  ])('at %s the phone holds %s', (time, triggerTime) => {
+    expect(planReminder({ live, now: parseFridayTime(time) })?.triggerAt).toBe(
+      parseFridayTime(triggerTime),
+    );
+  });
+
+  test('names the time to which it postpones the notification', () => {
+    expect(planReminder({ live })?.postponedTo).toBe(parseFridayTime('11:10'));
+  });
+
+  test('states the expected time in the final notification', () => {
+    expect(planReminder({ live, now: parseFridayTime('11:09') })?.body).toBe(
+      'Coach R1 is expected to reach B at 11:20 London time.',
+    );
+  });
+});
+
+test.each([
+  ['10:55', 'is'],
+  ['11:05', 'was'],
+])('at %s explains a reminder that ignores a delay', (time, verb) => {
+  const context = { live: buildLastKnownData(20), now: parseFridayTime(time) };
+  expect(planReminder(context)?.body).toBe(
+    `Coach R1 ${verb} scheduled to reach B at 11:00 London time. It was running 20 min late, but may catch up.`,
   );
 });
 
 test('ignores a later prediction in the background', () => {
   const live = buildPredictionData('11:20');
-  expect(planReminder({ live, isForeground: false })?.triggerAt).toBe(
+  const now = parseFridayTime('10:55');
+  expect(planReminder({ live, now, isForeground: false })?.triggerAt).toBe(
     parseFridayTime('10:50'),
   );
 });
 
 test('ignores a later prediction that is not current', () => {
   const live = { ...buildPredictionData('11:20'), isCurrent: false };
-  expect(planReminder({ live })?.triggerAt).toBe(parseFridayTime('10:50'));
+  const now = parseFridayTime('10:55');
+  expect(planReminder({ live, now })?.triggerAt).toBe(parseFridayTime('10:50'));
 });
 
 test('keeps an earlier prediction in the background', () => {
@@ -135,8 +163,8 @@ test('says that the timetable has changed when it lacks the trip', () => {
 });
 
 test.each([
-  ['07:59', false],
-  ['08:00', true],
+  ['09:49', false],
+  ['09:50', true],
 ])('at %s needsLiveTimes is %s', (time, expected) => {
   expect(needsLiveTimes(trip, () => false, parseFridayTime(time))).toBe(
     expected,

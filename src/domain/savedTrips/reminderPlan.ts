@@ -1,42 +1,32 @@
-import { getItem } from '../getItem';
 import { createTripUrl } from '../links/createTripUrl';
-import { matchPredictions } from '../live/matchPredictions';
-import { formatCoachName } from '../service/formatService';
-import {
-  CALL_KINDS_BY_ROLE,
-  STOP_ROLES,
-  type StopRole,
-} from '../service/passengerStops';
-import { listStopTimes, type CallTimes } from '../service/stopTimes';
-import { getTripStatus, type TripLiveData } from '../service/tripProgress';
+import { getTripStatus, isFinalStatus } from '../live/tripStatus';
+import { STOP_ROLES, type StopRole } from '../service/passengerStops';
+import type { TripLiveData } from '../service/tripProgress';
 import type { Instant } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import { formatClockTime, formatTimeZoneName } from '../time/formatTime';
+import { floorToMinute } from '../time/floorToMinute';
 import type { Timetable } from '../timetable/model';
-import {
-  findTripInstance,
-  getTripInstanceKey,
-} from '../timetable/tripInstance';
-import { findSavedStopIndexes } from './savedStops';
-import type { Reminder, SavedStop, SavedTrip } from './savedTrip';
+import { getTripInstanceKey } from '../timetable/tripInstance';
+import { getReminderCall, type ReminderCall } from './reminderCall';
+import { formatReminderBody, REMINDER_TITLES } from './reminderText';
+import type { Reminder, SavedTrip } from './savedTrip';
 
 export const REMINDER_LEAD_MINUTES = [5, 10, 15, 30];
 
 /** An overdue reminder is still sent until this long after the coach was due. */
 const OVERDUE_LIMIT_MS = 15 * MINUTE_MS;
-const POLLING_LEAD_MS = 3 * HOUR_MS;
+/** The longest that a notification outlives the process that was postponing it. */
+const MAX_POSTPONEMENT_MS = 2 * MINUTE_MS;
+const POLLING_LEAD_MS = HOUR_MS;
 
-const TITLES = {
-  boarding: 'Get ready to board',
-  alighting: 'Get ready to get off',
-};
-
-/** Its `triggerAt` may be in the past. */
 export interface PlannedReminder {
   id: string;
   title: string;
   body: string;
+  /** The time that the phone holds. It may be in the past. */
   triggerAt: Instant;
+  /** Set while the app intends to postpone `triggerAt` to this time, following a delay. */
+  postponedTo?: Instant;
   url: string;
 }
 
@@ -61,9 +51,8 @@ export function planReminders(
   trip: SavedTrip,
   context: ReminderContext,
 ): PlannedReminder[] {
-  const { live, isForeground, timeZone, now } = context;
-  const status = getTripStatus(live);
-  if (status === 'cancelled' || status === 'completed') {
+  const { live, now } = context;
+  if (isFinalStatus(getTripStatus(live.response?.data, live.lastKnown))) {
     return [];
   }
   return STOP_ROLES.flatMap(role => {
@@ -71,70 +60,55 @@ export function planReminders(
     if (!stop?.reminder) {
       return [];
     }
-    const call = findReminderCall(trip, role, stop, context);
-    const { scheduled, estimated } = call.times;
-    if (now > Math.max(scheduled, estimated) + OVERDUE_LIMIT_MS) {
+    const call = getReminderCall(trip, role, stop, context);
+    if (now > Math.max(call.scheduled, call.estimated) + OVERDUE_LIMIT_MS) {
       return [];
     }
-    const basis = getBasisTime(call.times, isForeground && live.isCurrent);
-    const timeText = `${formatClockTime(basis, timeZone)} ${formatTimeZoneName(timeZone)}`;
-    const callText = `${role === 'boarding' ? 'leave' : 'reach'} ${stop.name} at ${timeText}`;
-    const coach = formatCoachName(trip.routeCode);
     return {
       id: getReminderId(trip, role, stop.reminder),
-      title: TITLES[role],
-      body: call.isRemoved
-        ? `${coach} was scheduled to ${callText}, but the timetable has changed.`
-        : `${coach} is ${basis === scheduled ? 'scheduled' : 'expected'} to ${callText}.`,
-      triggerAt: basis - stop.reminder.leadMinutes * MINUTE_MS,
+      title: REMINDER_TITLES[role],
       url: createTripUrl(trip),
+      ...planDelivery(call, stop.reminder.leadMinutes * MINUTE_MS, context),
     };
   });
 }
 
 /**
- * A late coach can make up time unobserved, so a later prediction applies only
- * while `isFollowingLive`. Whole minutes keep small changes from rescheduling.
+ * A late coach can make up time unobserved, and the process can end without notice.
+ * So the phone holds the earlier time, and the app postpones it a minute at a time
+ * while it has a current prediction in the foreground.
  */
-function getBasisTime(
-  { scheduled, expected, estimated }: CallTimes,
-  isFollowingLive: boolean,
-): Instant {
-  const time =
-    isFollowingLive && expected !== null
-      ? expected
-      : Math.min(scheduled, estimated);
-  return Math.floor(time / MINUTE_MS) * MINUTE_MS;
-}
-
-/** Uses the last response even when it is not current: an early prediction stays the safer time. */
-function findReminderCall(
-  trip: SavedTrip,
-  role: StopRole,
-  { scheduled }: SavedStop,
-  { timetable, live }: ReminderContext,
-): { times: CallTimes; isRemoved: boolean } {
-  const delayMs = live.lastKnown?.delay?.delayMs ?? 0;
-  const instance = timetable && findTripInstance(timetable, trip);
-  const stopIndex = instance
-    ? findSavedStopIndexes(instance, trip)[role]
-    : null;
-  if (!instance || stopIndex === null) {
-    return {
-      times: { scheduled, expected: null, estimated: scheduled + delayMs },
-      isRemoved: timetable !== null,
-    };
+function planDelivery(
+  call: ReminderCall,
+  leadMs: number,
+  { live, isForeground, timeZone, now }: ReminderContext,
+): Pick<PlannedReminder, 'body' | 'triggerAt' | 'postponedTo'> {
+  const createDelivery = (basisTime: Instant, triggerAt: Instant) => ({
+    body: formatReminderBody(
+      call,
+      basisTime,
+      Math.max(triggerAt, now),
+      timeZone,
+    ),
+    triggerAt,
+  });
+  // Whole minutes keep small changes from rescheduling.
+  const earliestTime = floorToMinute(Math.min(call.scheduled, call.estimated));
+  if (!isForeground || !live.isCurrent || call.expected === null) {
+    return createDelivery(earliestTime, earliestTime - leadMs);
   }
-  const expected = live.response?.data?.expected ?? [];
-  const predictions = matchPredictions(instance, expected);
-  const stopTimes = listStopTimes(instance, predictions, delayMs);
-  return {
-    times: getItem(stopTimes, stopIndex)[CALL_KINDS_BY_ROLE[role]],
-    isRemoved: false,
-  };
+  const expectedTime = floorToMinute(call.expected);
+  const postponedTo = expectedTime - leadMs;
+  const latestTriggerAt = Math.max(
+    earliestTime - leadMs,
+    floorToMinute(now + MAX_POSTPONEMENT_MS),
+  );
+  return postponedTo <= latestTriggerAt
+    ? createDelivery(expectedTime, postponedTo)
+    : { ...createDelivery(earliestTime, latestTriggerAt), postponedTo };
 }
 
-/** True when a reminder of `trip` is not yet sent and is near enough for live times to matter. */
+/** True when a reminder of `trip` is not yet sent and is scheduled within an hour. */
 export function needsLiveTimes(
   trip: SavedTrip,
   isSent: (reminderId: string) => boolean,
@@ -144,7 +118,10 @@ export function needsLiveTimes(
     const stop = trip[role];
     return (
       stop?.reminder &&
-      now >= stop.scheduled - POLLING_LEAD_MS &&
+      now >=
+        stop.scheduled -
+          stop.reminder.leadMinutes * MINUTE_MS -
+          POLLING_LEAD_MS &&
       !isSent(getReminderId(trip, role, stop.reminder))
     );
   });

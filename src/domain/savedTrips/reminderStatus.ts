@@ -41,10 +41,12 @@ export function formatReminderRecord(
   now: Instant,
   timeZone: string,
 ): string {
-  const state = isReminderSent(record, now) ? 'sent at' : 'set for';
+  const { triggerAt, postponedTo } = record;
+  const isSent = isReminderSent(record, now);
+  const time = isSent ? triggerAt : (postponedTo ?? triggerAt);
   return joinMetadata(
-    `Reminder ${state} ${formatClockTime(record.triggerAt, timeZone)}`,
-    formatRelativeDay(record.triggerAt, now, timeZone),
+    `Reminder ${isSent ? 'sent at' : 'set for'} ${formatClockTime(time, timeZone)}`,
+    formatRelativeDay(time, now, timeZone),
   );
 }
 

@@ -2,12 +2,15 @@ import minBy from 'lodash/minBy';
 import { getItem } from '../getItem';
 import {
   CALL_KINDS_BY_ROLE,
+  listAvailableRoles,
   NO_PASSENGER_STOPS,
   STOP_ROLES,
   type PassengerStops,
   type StopRole,
 } from '../service/passengerStops';
 import type { Service } from '../service/service';
+import type { StopTimes } from '../service/stopTimes';
+import type { Instant } from '../time/calendar';
 import { getStop } from '../timetable/lookup';
 import type { Timetable } from '../timetable/model';
 import { listCallIndexes } from '../timetable/stopCalls';
@@ -19,7 +22,12 @@ import {
   getTripInstanceId,
   type TripInstance,
 } from '../timetable/tripInstance';
-import type { SavedCall, SavedStop, SavedTrip } from './savedTrip';
+import {
+  isRetentionOver,
+  type SavedCall,
+  type SavedStop,
+  type SavedTrip,
+} from './savedTrip';
 
 const SCHEDULED_TIME_GETTERS = {
   boarding: getScheduledDeparture,
@@ -58,6 +66,19 @@ export function findRemovedStop(
   const indexes = findSavedStopIndexes(instance, trip);
   const role = STOP_ROLES.find(each => trip[each] && indexes[each] === null);
   return role ? trip[role] : null;
+}
+
+/** Omits alighting at a stop that was reached so long ago that the trip would clear itself at once. */
+export function listSelectableRoles(
+  { instance }: Service,
+  stopTimes: StopTimes[],
+  stopIndex: number,
+  now: Instant,
+): StopRole[] {
+  const { arrival } = getItem(stopTimes, stopIndex);
+  return listAvailableRoles(instance.pattern, stopIndex).filter(
+    role => role === 'boarding' || !isRetentionOver(arrival.estimated, now),
+  );
 }
 
 /** Builds the saved trip for `passengerStops`. A stop that `previous` also has keeps its reminder. */

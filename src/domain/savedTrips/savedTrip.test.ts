@@ -41,3 +41,11 @@ test('keeps a late trip until 3 hours after its late arrival', () => {
     removeExpiredTrips([trip], lastKnownTrips, parseFridayTime('14:59')),
   ).toHaveLength(1);
 });
+
+test('keeps a trip that ran early until 3 hours after its scheduled arrival', () => {
+  const delay = { delayMs: -600_000, observedAt: parseFridayTime('10:30') };
+  const lastKnownTrips = { '2027-01-15/T1': buildLastKnownTrip({ delay }) };
+  expect(
+    removeExpiredTrips([trip], lastKnownTrips, parseFridayTime('14:00')),
+  ).toHaveLength(1);
+});

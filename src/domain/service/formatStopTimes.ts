@@ -1,7 +1,7 @@
 import { getItem } from '../getItem';
-
+import { getDisplayedTime } from '../live/callTime';
 import { formatClockTime } from '../time/formatTime';
-import type { CallTimes, StopTimes } from './stopTimes';
+import type { EstimatedCall, StopTimes } from './stopTimes';
 
 /** Returns "Arrives 10:25 (scheduled 10:20)", and on a second line a departure that differs. */
 export function formatStopTimes(
@@ -22,9 +22,9 @@ export function formatStopTimes(
     : `Arrives ${arrivalText}`;
 }
 
-function formatCallTimes(call: CallTimes, timeZone: string): string {
+function formatCallTimes(call: EstimatedCall, timeZone: string): string {
   const scheduled = formatClockTime(call.scheduled, timeZone);
-  const expected = formatClockTime(call.expected ?? call.scheduled, timeZone);
+  const expected = formatClockTime(getDisplayedTime(call), timeZone);
   return expected === scheduled
     ? scheduled
     : `${expected} (scheduled ${scheduled})`;

@@ -1,4 +1,5 @@
 import { getItem } from '../getItem';
+import { isFinalStatus } from '../live/tripStatus';
 import type { ReminderRecords } from '../savedTrips/reminderChanges';
 import { listRolesWithPendingReminder } from '../savedTrips/reminderStatus';
 import { findSavedStopIndexes } from '../savedTrips/savedStops';
@@ -52,7 +53,6 @@ export function getServicePage(
 ): ServicePage {
   const progress = getTripProgress(service, live, now);
   const { status, vehicle, position, passedStopCount } = progress;
-  const lastStop = getItem(progress.stopTimes, service.stops.length - 1);
   const marks: StopMarks = savedTrip
     ? {
         stops: findSavedStopIndexes(service.instance, savedTrip),
@@ -64,6 +64,10 @@ export function getServicePage(
         ),
       }
     : { stops: markedStops, isSaved: false, rolesWithReminder: [] };
+  const destination = getItem(
+    progress.stopTimes,
+    marks.stops.alighting ?? service.stops.length - 1,
+  );
   return {
     summary: getServiceSummary(service, progress, savedTrip, now),
     timelineItems: listTimelineItems(service, progress, marks, now),
@@ -79,8 +83,7 @@ export function getServicePage(
     passengerStops: marks.stops,
     isTripLive: status === 'running' && live.isCurrent,
     canSave:
-      status !== 'cancelled' &&
-      status !== 'completed' &&
-      !isRetentionOver(lastStop.arrival.estimated, now),
+      !isFinalStatus(status) &&
+      !isRetentionOver(destination.arrival.estimated, now),
   };
 }

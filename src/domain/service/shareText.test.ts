@@ -48,6 +48,15 @@ test('adds the last known delay to a scheduled time', () => {
   );
 });
 
+test('adds the current delay when the destination has no prediction', () => {
+  const live = buildCurrentData('10:41', {
+    expected: [buildPrediction('B', '11:30')],
+  });
+  expect(listShareLines(live)[0]).toBe(
+    'Coach 10 is due at C at 12:00 London time on Fri 15 Jan (scheduled time). It is running 30 min late (as of 10:41)',
+  );
+});
+
 test('states a cancellation first', () => {
   expect(
     listShareLines(buildCurrentData('10:41', { status: 'cancelled' }))[0],

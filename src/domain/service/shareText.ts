@@ -1,7 +1,9 @@
 import { getItem } from '../getItem';
 import { createTripUrl } from '../links/createTripUrl';
+import { getDisplayedTime } from '../live/callTime';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
 import { formatPunctualityPhrase } from '../live/formatPunctuality';
+import { classifyDelay } from '../live/punctuality';
 import { getLocalDate } from '../time/calendar';
 import {
   formatClockTime,
@@ -12,7 +14,6 @@ import { getTripInstanceId } from '../timetable/tripInstance';
 import { formatCoachName } from './formatService';
 import type { PassengerStops } from './passengerStops';
 import type { Service } from './service';
-import { getCallPunctuality, getDisplayedTime } from './stopTimes';
 import type { TripProgress } from './tripProgress';
 
 /** Returns a message that is complete without the app, followed by the trip's link. */
@@ -40,7 +41,8 @@ function formatShareMessage(
   const time = getDisplayedTime(call);
 
   const coach = formatCoachName(instance.route.code);
-  const verb = stopIndex < progress.passedStopCount ? 'was' : 'is';
+  const isPassed = stopIndex < progress.passedStopCount;
+  const verb = isPassed ? 'was' : 'is';
   const callText = [
     isBoarding ? 'to leave' : 'at',
     getItem(stops, stopIndex).name,
@@ -51,12 +53,17 @@ function formatShareMessage(
   if (status === 'cancelled') {
     return `${coach} is cancelled. It was due ${callText}`;
   }
-  if (call.expected !== null && updatedAt !== null) {
-    const phrase = formatPunctualityPhrase(getCallPunctuality(call, false));
+  const dueText = `${coach} ${verb} due ${callText}`;
+  const message = `${dueText} (scheduled time)`;
+  if (progress.hasPrediction && updatedAt !== null) {
+    const punctuality = classifyDelay(call.estimated - call.scheduled);
     const asOf = formatClockTime(updatedAt, timeZone);
-    return `${coach} ${verb} due ${callText}, ${phrase} (as of ${asOf})`;
+    const delayText = `${formatPunctualityPhrase(punctuality)} (as of ${asOf})`;
+    if (call.expected !== null) {
+      return `${dueText}, ${delayText}`;
+    }
+    return isPassed ? message : `${message}. It is running ${delayText}`;
   }
-  const message = `${coach} ${verb} due ${callText} (scheduled time)`;
   return lastKnownDelay
     ? `${message}. ${formatLastKnownDelay(lastKnownDelay, timeZone)}`
     : message;

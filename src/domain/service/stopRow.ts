@@ -1,10 +1,13 @@
 import compact from 'lodash/compact';
 import { getItem } from '../getItem';
+import { getCallPunctuality, getDisplayedTime } from '../live/callTime';
 import { formatSpokenPunctuality } from '../live/formatPunctuality';
 import { joinMetadata, joinSpokenParts } from '../text/joinText';
 import type { Instant } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
+import { floorToMinute } from '../time/floorToMinute';
 import { formatClockTime, formatDuration } from '../time/formatTime';
+import { LONG_STOP_MINUTES } from '../timetable/longStop';
 import { formatTimeUntil } from './formatService';
 import {
   findStopRole,
@@ -12,15 +15,8 @@ import {
   type StopRole,
 } from './passengerStops';
 import type { Service } from './service';
-import {
-  getCallPunctuality,
-  getDisplayedTime,
-  type CallTimes,
-  type StopTimes,
-} from './stopTimes';
+import { type EstimatedCall, type StopTimes } from './stopTimes';
 import type { TripProgress } from './tripProgress';
-
-const LONG_STOP_MINUTES = 5;
 
 /** The stops that the timeline highlights. */
 export interface StopMarks {
@@ -52,7 +48,7 @@ const MARKED_LABELS = { boarding: 'From here', alighting: 'To here' };
 export function getLeadingCall(
   stopTimes: StopTimes[],
   stopIndex: number,
-): CallTimes {
+): EstimatedCall {
   const { arrival, departure } = getItem(stopTimes, stopIndex);
   return stopIndex === 0 ? departure : arrival;
 }
@@ -117,8 +113,8 @@ function formatDepartureNote(
 ): string | null {
   const leavesAt = getDisplayedTime(departure);
   const minutes =
-    Math.floor(leavesAt / MINUTE_MS) -
-    Math.floor(getDisplayedTime(arrival) / MINUTE_MS);
+    (floorToMinute(leavesAt) - floorToMinute(getDisplayedTime(arrival))) /
+    MINUTE_MS;
   if (minutes <= 0) {
     return null;
   }

@@ -1,5 +1,5 @@
+import type { CallTime } from '../live/callTime';
 import type { ExpectedTimes } from '../live/matchPredictions';
-import { classifyDelay, type Punctuality } from '../live/punctuality';
 import type { Instant } from '../time/calendar';
 import {
   getScheduledArrival,
@@ -7,17 +7,14 @@ import {
   type TripInstance,
 } from '../timetable/tripInstance';
 
-/** The times of one arrival or one departure. */
-export interface CallTimes {
-  scheduled: Instant;
-  expected: Instant | null;
+export interface EstimatedCall extends CallTime {
   /** `expected`, else `scheduled` plus the nearest known delay. */
   estimated: Instant;
 }
 
 export interface StopTimes {
-  arrival: CallTimes;
-  departure: CallTimes;
+  arrival: EstimatedCall;
+  departure: EstimatedCall;
 }
 
 /**
@@ -31,17 +28,17 @@ export function listStopTimes(
 ): StopTimes[] {
   let delayMs = findFirstDelayMs(instance, predictions) ?? fallbackDelayMs;
 
-  function getCallTimes(scheduled: Instant, expected: Instant | null) {
+  function createCall(scheduled: Instant, expected: Instant | null) {
     delayMs = expected === null ? delayMs : expected - scheduled;
     return { scheduled, expected, estimated: scheduled + delayMs };
   }
 
   return instance.pattern.stopIds.map((_, stopIndex) => ({
-    arrival: getCallTimes(
+    arrival: createCall(
       getScheduledArrival(instance, stopIndex),
       predictions[stopIndex]?.arrival ?? null,
     ),
-    departure: getCallTimes(
+    departure: createCall(
       getScheduledDeparture(instance, stopIndex),
       predictions[stopIndex]?.departure ?? null,
     ),
@@ -57,18 +54,4 @@ function findFirstDelayMs(
   return arrival === null
     ? null
     : arrival - getScheduledArrival(instance, stopIndex);
-}
-
-/** The time that a list shows: never an estimate. */
-export function getDisplayedTime({ scheduled, expected }: CallTimes): Instant {
-  return expected ?? scheduled;
-}
-
-export function getCallPunctuality(
-  { scheduled, expected }: CallTimes,
-  isCancelled: boolean,
-): Punctuality {
-  return isCancelled
-    ? { kind: 'cancelled' }
-    : classifyDelay(expected === null ? null : expected - scheduled);
 }

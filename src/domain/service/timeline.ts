@@ -1,4 +1,5 @@
 import { getItem } from '../getItem';
+import { getDisplayedTime } from '../live/callTime';
 import { joinSpokenParts } from '../text/joinText';
 import { getLocalDate, type Instant, type IsoDate } from '../time/calendar';
 import { formatLastSeen } from './formatService';
@@ -9,7 +10,6 @@ import {
   type StopMarks,
   type StopRowContent,
 } from './stopRow';
-import { getDisplayedTime } from './stopTimes';
 import type { TripProgress } from './tripProgress';
 
 /** The route line in one half of a row; `none` beyond a terminus. */

@@ -96,6 +96,15 @@ describe('with a vehicle', () => {
     expect(getProgress(live, time).vehicle?.isStale).toBe(isStale);
   });
 
+  test.each(['cancelled', 'completed'] as const)(
+    'hides it once the trip is %s',
+    status => {
+      const vehicle = buildVehicle('11:30', 52.15);
+      const live = buildCurrentData('11:30', { status, vehicle });
+      expect(getProgress(live, '11:30').vehicle).toBeNull();
+    },
+  );
+
   test('passes no stop while the status is scheduled', () => {
     const vehicle = buildVehicle('11:30', 52.15);
     const live = buildCurrentData('11:30', { status: 'scheduled', vehicle });

@@ -1,7 +1,8 @@
 import type { LastKnownDelay, LastKnownTrip } from '../live/lastKnown';
-import { MAX_LIVE_AGE_MS, type LiveResponse } from '../live/liveResponse';
+import { isVehicleStale, type LiveResponse } from '../live/liveResponse';
 import { matchPredictions } from '../live/matchPredictions';
 import type { LiveTrip, TripStatus, Vehicle } from '../live/model';
+import { getTripStatus, isFinalStatus } from '../live/tripStatus';
 import type { Instant } from '../time/calendar';
 import type { Service } from './service';
 import { listStopTimes, type StopTimes } from './stopTimes';
@@ -65,8 +66,8 @@ function getTripReport(
   live: TripLiveData,
   now: Instant,
 ): TripReport {
-  const status = getTripStatus(live);
   const { response, isCurrent, lastKnown } = live;
+  const status = getTripStatus(response?.data, lastKnown);
   const isCancelled = status === 'cancelled';
   const currentTrip = isCurrent ? response?.data : null;
   const predictions =
@@ -75,14 +76,13 @@ function getTripReport(
       : [];
   const hasPrediction = predictions.some(({ arrival }) => arrival !== null);
   const delay = isCancelled ? null : (lastKnown?.delay ?? null);
-  const vehicle =
-    isCancelled || status === 'completed' ? null : response?.data?.vehicle;
+  const vehicle = isFinalStatus(status) ? null : response?.data?.vehicle;
   return {
     status,
     stopTimes: listStopTimes(instance, predictions, delay?.delayMs ?? 0),
     hasPrediction,
     vehicle: vehicle
-      ? { ...vehicle, isStale: now - vehicle.recordedAt > MAX_LIVE_AGE_MS }
+      ? { ...vehicle, isStale: isVehicleStale(vehicle, now) }
       : null,
     lastKnownDelay: hasPrediction || status === 'completed' ? null : delay,
     updatedAt: response && currentTrip ? response.observedAt : null,
@@ -132,16 +132,4 @@ function getPositions(
     estimatedPosition: currentPosition ?? Math.min(estimate, lastIndex),
     isEstimate: currentPosition === null && !hasPrediction,
   };
-}
-
-/** `lastKnown` merges every response, so it decides whether the trip is cancelled. */
-export function getTripStatus({
-  response,
-  lastKnown,
-}: TripLiveData): TripStatus | null {
-  const status = response?.data?.status ?? null;
-  if (lastKnown?.isCancelled) {
-    return 'cancelled';
-  }
-  return lastKnown && status === 'cancelled' ? null : status;
 }

@@ -41,6 +41,15 @@ function getSummary(
 }
 
 describe('a trip that is not saved', () => {
+  test.each([
+    ['scheduled', 'Scheduled'],
+    ['running', 'Scheduled'],
+    ['completed', 'Completed'],
+  ] as const)('with an old status %s, reads "%s"', (status, word) => {
+    const live = { ...buildCurrentData('09:50', { status }), isCurrent: false };
+    expect(getSummary(live, '12:30').startText).toBe(`Starts 10:00 · ${word}`);
+  });
+
   test('counts down to the next stop', () => {
     expect(getSummary(lateData, '10:35')).toMatchObject({
       startText: 'Starts 10:00 · Running',

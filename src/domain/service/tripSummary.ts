@@ -1,6 +1,8 @@
 import { getItem } from '../getItem';
+import { getCallPunctuality, getDisplayedTime } from '../live/callTime';
 import { formatLastKnownDelay } from '../live/formatLastKnownDelay';
 import type { Punctuality } from '../live/punctuality';
+import { isFinalStatus } from '../live/tripStatus';
 import { formatCount } from '../text/formatCount';
 import { joinMetadata } from '../text/joinText';
 import type { Instant } from '../time/calendar';
@@ -20,7 +22,6 @@ import { formatTimeUntil, formatTripStart } from './formatService';
 import { getFraction } from './interpolate';
 import { hasPassengerStop, type PassengerStops } from './passengerStops';
 import type { Service } from './service';
-import { getCallPunctuality, getDisplayedTime } from './stopTimes';
 import { getSummaryTarget, type SummaryTarget } from './summaryTarget';
 import { getMetersAtPosition } from './tripPosition';
 import type { TripProgress } from './tripProgress';
@@ -71,6 +72,8 @@ export function getTripSummary(
     isSaved && progress.isEstimate,
     timeZone,
   );
+  // An old "Not started" or "Running" may no longer be true.
+  const isStatusKnown = progress.updatedAt !== null || isFinalStatus(status);
   const hasCountdown =
     status !== 'cancelled' &&
     (isSaved || !progress.isEstimate || target.kind === 'first');
@@ -79,7 +82,7 @@ export function getTripSummary(
     directionLabel: getDirectionLabel(instance),
     startText: formatTripStart(
       getScheduledDeparture(instance, 0),
-      status,
+      isStatusKnown ? status : null,
       now,
       timeZone,
     ),

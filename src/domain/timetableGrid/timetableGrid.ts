@@ -10,10 +10,9 @@ import {
 } from '../routes/routeDirection';
 import type { IsoDate } from '../time/calendar';
 import { getServiceDay } from '../time/serviceDay';
+import { LONG_STOP_MINUTES } from '../timetable/longStop';
 import type { Timetable } from '../timetable/model';
 import { isTripOperating, type TripInstance } from '../timetable/tripInstance';
-
-const LONG_STOP_MINUTES = 5;
 
 export interface GridRow extends DirectionStop {
   /** A long stop has an `arrival` row and a `departure` row; any other has one `call` row. */
