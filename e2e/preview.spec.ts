@@ -63,6 +63,25 @@ test.describe('in a phone-sized window', () => {
     );
   });
 
+  test('limits the font scale to maxFontSizeMultiplier', async ({
+    preview,
+    page,
+  }) => {
+    await preview.open('more');
+    const tabLabel = page.getByRole('tab').getByText('Routes');
+    const getFontSize = () =>
+      tabLabel.evaluate(element =>
+        parseFloat(getComputedStyle(element).fontSize),
+      );
+    const unscaledSize = await getFontSize();
+
+    await preview.updatePhone({ fontScale: 2 });
+
+    const scale = (await getFontSize()) / unscaledSize;
+    expect(scale).toBeGreaterThan(1);
+    expect(scale).toBeLessThan(2);
+  });
+
   test('requests nothing from another host for a map', async ({
     preview,
     page,
@@ -120,6 +139,22 @@ test.describe('in a wide window', () => {
     await expect(
       getPhone(page).getByText('Late · 25 min').first(),
     ).toBeVisible();
+  });
+
+  test('selects the trip on screen in the panel', async ({ preview, page }) => {
+    await getPhone(page)
+      .getByRole('button', { name: /^Route 10 to Dundee/ })
+      .first()
+      .click();
+
+    await page.getByLabel('Trip').selectOption('The trip on screen');
+    await page.getByLabel('Cancelled').selectOption('Yes');
+
+    const fetchState = () =>
+      page.request.get(`${preview.server.url}/control/state`);
+    await expect
+      .poll(async () => (await (await fetchState()).json()).tripSwitches)
+      .toEqual({ '10-0-0900': { isCancelled: true } });
   });
 
   test('switches the theme from the panel', async ({ page }) => {

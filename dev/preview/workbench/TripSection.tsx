@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { TripSwitches } from '../../feed-server/switches';
 import { SelectField } from './fields';
 import type { FeedControlProps } from './useFeedControl';
@@ -49,10 +49,21 @@ const FIELDS: {
   },
 ];
 
-export function TripSection({ state, sendCommand }: FeedControlProps) {
+interface Props extends FeedControlProps {
+  /** The trip that the app's Service page shows. */
+  openTripId: string | undefined;
+}
+
+/** Memoized, because the workbench re-renders 5 times a second and a feed can have over 1,000 active trips. */
+export const TripSection = memo(function TripSection({
+  state,
+  sendCommand,
+  openTripId,
+}: Props) {
   const [tripId, setTripId] = useState<string | null>(null);
   const tripOptions: Record<string, string | null> = {
     'All trips': null,
+    ...(openTripId && { 'The trip on screen': openTripId }),
     ...Object.fromEntries(
       state.activeTrips.map(trip => [
         `${trip.label} (${trip.tripId})`,
@@ -99,4 +110,4 @@ export function TripSection({ state, sendCommand }: FeedControlProps) {
       <p>The app shows a change at its next poll, within 30 seconds.</p>
     </section>
   );
-}
+});

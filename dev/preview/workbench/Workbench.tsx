@@ -66,6 +66,7 @@ export function Workbench({ settings }: { settings: PreviewSettings }) {
             <TripSection
               state={control.state}
               sendCommand={control.sendCommand}
+              openTripId={getOpenTripId()}
             />
             <FeedSection
               state={control.state}
@@ -76,4 +77,12 @@ export function Workbench({ settings }: { settings: PreviewSettings }) {
       </aside>
     </main>
   );
+}
+
+/** `usePhoneFrame` mirrors the app's path in the address bar. */
+function getOpenTripId(): string | undefined {
+  const [, screenName, tripId] = location.pathname.split('/');
+  return screenName === 'trips' && tripId
+    ? decodeURIComponent(tripId)
+    : undefined;
 }
