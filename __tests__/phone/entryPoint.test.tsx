@@ -12,7 +12,8 @@ import {
   screen,
 } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { SystemBars } from 'react-native-edge-to-edge';
 import {
   startFeedServer,
   type FeedServer,
@@ -78,6 +79,13 @@ test('hides the launch screen without waiting for the feed', async () => {
   const hideCallCount = nativeModules.RNBootSplash.hide.mock.calls.length;
   await launch;
   expect(hideCallCount).toBe(1);
+});
+
+test('sets the style of the system bars on Android only', async () => {
+  await launchApp();
+  expect(screen.UNSAFE_queryAllByType(SystemBars)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('requests no permission at launch', async () => {

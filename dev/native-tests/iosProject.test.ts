@@ -37,6 +37,10 @@ describe('Info.plist', () => {
     });
   });
 
+  test('lets view controllers choose the status bar style', () => {
+    expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   test('registers the link scheme', () => {
     expect(infoPlist.CFBundleURLTypes).toMatchObject([
       { CFBundleURLSchemes: ['waypost'] },

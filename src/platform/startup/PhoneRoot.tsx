@@ -1,4 +1,5 @@
 import { Component, type PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { SystemBars } from 'react-native-edge-to-edge';
 import { StartupErrorScreen } from './StartupErrorScreen';
@@ -23,7 +24,8 @@ export class PhoneRoot extends Component<PropsWithChildren, State> {
     const { failure } = this.state;
     return (
       <>
-        <SystemBars style="auto" />
+        {/* On iOS the status bar follows the color scheme by itself, and iOS 27 ignores the API that this calls. */}
+        {Platform.OS === 'android' && <SystemBars style="auto" />}
         {failure ? (
           <StartupErrorScreen error={failure.error} />
         ) : (
