@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { ThemedIcon } from '../../components/ui/ThemedIcon';
+import { ThemedText } from '../../components/ui/ThemedText';
 import type { Theme } from '../../theme/theme';
 import { ThemeProvider, useThemedStyles } from '../../theme/ThemeContext';
 
@@ -7,7 +8,7 @@ interface Props {
   error: unknown;
 }
 
-/** Renders without the app's providers, since it replaces an app that could not start. */
+/** Replaces an app that could not start, so it uses no component that needs the app's providers. */
 export function StartupErrorScreen({ error }: Props) {
   return (
     <ThemeProvider>
@@ -20,11 +21,13 @@ function ErrorDetails({ error }: Props) {
   const styles = useThemedStyles(createStyles);
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Waypost couldn’t start"
-        description={error instanceof Error ? error.message : String(error)}
-      />
+      <ThemedIcon name="alert-circle-outline" size={32} color="primary" />
+      <ThemedText role="heading" variant="header">
+        Waypost couldn’t start
+      </ThemedText>
+      <ThemedText color="textMuted">
+        {error instanceof Error ? error.message : String(error)}
+      </ThemedText>
     </ScrollView>
   );
 }
@@ -35,6 +38,8 @@ const createStyles = ({ colors, space }: Theme) =>
     content: {
       flexGrow: 1,
       justifyContent: 'center',
+      gap: space.sm,
+      paddingHorizontal: space.lg,
       paddingVertical: 2 * space.xl,
     },
   });
