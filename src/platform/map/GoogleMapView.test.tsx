@@ -87,6 +87,13 @@ test('ignores touches when it is not interactive', async () => {
   );
 });
 
+test('reports a press on a point of interest as a press on the map', async () => {
+  const onPress = jest.fn();
+  await renderReadyMap({ onPress });
+  getMapProps().onPoiClick();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
 test('applies an early fitBounds call once the map is ready', async () => {
   const ref = createRef<MapViewHandle>();
   render(createMap({ ref }));

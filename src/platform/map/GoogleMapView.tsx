@@ -49,6 +49,8 @@ export function GoogleMapView(props: MapViewProps) {
           zoomControlEnabled={false}
           moveOnMarkerPress={false}
           onPress={() => onPress?.()}
+          // A press on a shop or a landmark emits no `onPress` event.
+          onPoiClick={() => onPress?.()}
         >
           {props.children}
         </NativeMapView>
