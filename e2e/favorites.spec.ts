@@ -1,4 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
+import times from 'lodash/times';
+import { suspendTimeouts } from '../dev/scripts/screenshots/suspendTimeouts';
+import { seedFavorites } from './support/seedFavorites';
 import { starStops } from './support/starStops';
 import { expect, test } from './support/test';
 
@@ -32,6 +35,7 @@ const getRows = (page: Page) => page.getByRole('button', { name: /, Route / });
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ preview, page }) => {
+  await suspendTimeouts(page);
   await starStops(preview, ['EDB', 'FER', 'PER']);
   await preview.open('favorites');
   await expect(getRows(page)).toHaveCount(3);
@@ -64,4 +68,24 @@ test('keeps a dragged order after a restart', async ({ preview, page }) => {
 test('opens a stop from its row', async ({ page }) => {
   await getRows(page).nth(1).click();
   await expect(page.getByRole('heading', { name: 'Ferrytoll' })).toBeVisible();
+});
+
+test('leaves the header usable under the Undo notice', async ({ page }) => {
+  await page.getByRole('button', { name: 'Edit' }).click();
+  await page.getByRole('button', { name: 'Remove Ferrytoll' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(getRows(page)).toHaveCount(2);
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+});
+
+test('mounts at most two screens of 30 rows', async ({ preview, page }) => {
+  await seedFavorites(
+    preview,
+    times(30, index => ({ id: `S${index}`, name: 'Stop' })),
+  );
+  await preview.open('favorites');
+  const rows = page.getByText('Stop no longer served');
+  await expect(rows.nth(12)).toBeAttached();
+  await preview.waitForNetworkIdle();
+  expect(await rows.count()).toBeLessThanOrEqual(20);
 });

@@ -1,9 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { Platform, RefreshControl } from 'react-native';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
-import { trackRenders } from '../../dev/testing/trackRenders';
+import {
+  countMountedComponents,
+  trackRenders,
+} from '../../dev/testing/trackRenders';
 import { getButton, renderFavorites } from './renderFavorites';
 
 const DAY_MS = 86_400_000;
@@ -61,6 +65,41 @@ test('lists favorites by name when no timetable is cached', async () => {
   ).toBeOnTheScreen();
 });
 
+test('shows a skeleton in a row while the timetable downloads', async () => {
+  await renderFavorites(['B'], {
+    prepare: ({ server }) => server.setSwitches({ trips: { isHanging: true } }),
+  });
+  expect(screen.getByLabelText('Loading the next departure')).toBeOnTheScreen();
+});
+
+test('says that the timetable is out of date after its last valid date', async () => {
+  await renderFavorites(['B'], { now: '2028-02-01T09:50:00Z' });
+  expect(getButton('B, Timetable out of date')).toBeOnTheScreen();
+});
+
+test('notes a last known delay when offline', async () => {
+  const app = await renderFavorites(['B'], {
+    prepare: ({ server }) =>
+      server.setTripSwitches('T1', { delaySeconds: 300 }),
+  });
+  await app.updatePhone({ isOnline: false });
+  expect(screen.getByText('Last known: 5 min late at 09:50')).toBeOnTheScreen();
+});
+
+test('omits the last known note for a coach that was on time', async () => {
+  const app = await renderFavorites(['B']);
+  await app.updatePhone({ isOnline: false });
+  expect(screen.queryByText(/^Last known/)).toBeNull();
+});
+
+test('requests live times on a pull, which only iOS offers', async () => {
+  const app = await renderFavorites(['B']);
+  await app.perform(() =>
+    screen.UNSAFE_queryByType(RefreshControl)?.props.onRefresh(),
+  );
+  expect(countDepartureRequests(app)).toBe(Platform.OS === 'ios' ? 2 : 1);
+});
+
 test('clears the one error banner on Retry', async () => {
   const app = await renderFavorites(['A', 'B'], {
     prepare: ({ server }) =>
@@ -95,6 +134,19 @@ test('removes a stop that is no longer served through its button', async () => {
   const app = await renderFavorites(['X']);
   await app.press(getButton('Remove'));
   expect(screen.getByText('Star a stop to keep it here')).toBeOnTheScreen();
+});
+
+test('explains a stop that is no longer served when it is pressed', async () => {
+  const app = await renderFavorites(['X']);
+  await app.press(getButton('X, Stop no longer served'));
+  expect(
+    screen.getByText('This stop has left the timetable'),
+  ).toBeOnTheScreen();
+});
+
+test('mounts 10 of 30 rows at first', async () => {
+  await renderFavorites(times(30, String));
+  expect(countMountedComponents('FavoriteRow')).toBe(10);
 });
 
 test('has at most 4 requests in flight', async () => {

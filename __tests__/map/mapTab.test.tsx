@@ -205,7 +205,7 @@ describe('markers', () => {
   test('a pan does not re-render a pin that stays visible', async () => {
     const app = await openMap(DENIED);
     await showAround(app, 52, -1);
-    const pins = trackRenders('StopMarkerContent');
+    const pins = trackRenders('StopMarker');
 
     await showAround(app, 52.05, -1.05);
 

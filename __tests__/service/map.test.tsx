@@ -8,13 +8,10 @@ import {
 } from '../../dev/testing/mapQueries';
 import type { RenderedApp } from '../../dev/testing/renderApp';
 import { trackRenders } from '../../dev/testing/trackRenders';
-import {
-  getButton,
-  MINUTE_MS,
-  openService,
-  POLL_MS,
-  showMap,
-} from './serviceScreen';
+import { getButton } from '../../dev/testing/screenQueries';
+import { MINUTE_MS } from '../../src/domain/time/durations';
+import { openService, POLL_MS, showMap } from './serviceScreen';
+
 const GREY = '#9CA3AF';
 const MOVE_MS = 1000;
 
@@ -107,10 +104,7 @@ test('turns the arrow to the heading', async () => {
 
 test('redraws neither the route line nor the stops when the vehicle moves', async () => {
   const app = await openMap();
-  const trackers = [
-    trackRenders('RouteLineContent'),
-    trackRenders('RouteStopMarkerContent'),
-  ];
+  const trackers = [trackRenders('RouteLine'), trackRenders('RouteStopMarker')];
   await moveVehicle(app, 52.08);
   expect(trackers.map(tracker => tracker.countRendered())).toEqual([0, 0]);
 });

@@ -3,6 +3,7 @@ import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
 import { renderApp } from '../../dev/testing/renderApp';
+import { getButton, getHeading } from '../../dev/testing/screenQueries';
 
 const feed = buildFeed({
   trips: [T1],
@@ -14,9 +15,6 @@ const feed = buildFeed({
   ],
 });
 const EVENING = '2027-01-15T20:00:00Z';
-const getButton = (name: string | RegExp) =>
-  screen.getByRole('button', { name });
-const getHeading = (name: string) => screen.getByRole('heading', { name });
 
 test('the star adds the stop to favorites', async () => {
   const app = await renderApp({ feed, path: 'stops/B' });
@@ -95,4 +93,27 @@ test('a link to an unknown stop shows "Stop not found"', async () => {
   await renderApp({ feed, path: 'stops/unknown' });
 
   expect(getHeading('Stop not found')).toBeOnTheScreen();
+});
+
+test('opens News from the end of the list', async () => {
+  const app = await renderApp({ feed, path: 'stops/B' });
+
+  await app.press(getButton(/^News/));
+
+  expect(screen.getByRole('heading', { name: 'News' })).toBeOnTheScreen();
+});
+
+test('counts the routes of a stop when all routes share one code', async () => {
+  const routeIds = ['R1', 'R2'];
+  await renderApp({
+    feed: buildFeed({
+      routes: routeIds.map(id => ({ id, code: 'Express' })),
+      trips: routeIds.map(routeId =>
+        buildTrip({ id: routeId, routeId, calls: ['A 10:00', 'B 11:00'] }),
+      ),
+    }),
+    path: 'stops/A',
+  });
+
+  expect(screen.getByText('2 routes')).toBeOnTheScreen();
 });

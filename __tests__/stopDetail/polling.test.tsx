@@ -4,14 +4,15 @@ import { RefreshControl } from 'react-native';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
-import { renderApp, type RenderedApp } from '../../dev/testing/renderApp';
+import { countRequests } from '../../dev/testing/countRequests';
+import { renderApp } from '../../dev/testing/renderApp';
 import {
   countMountedComponents,
   trackRenders,
 } from '../../dev/testing/trackRenders';
 
 const POLL_MS = 30_000;
-const ROW_COMPONENT = 'BoardEntryRowContent';
+const ROW_COMPONENT = 'BoardEntryRow';
 
 const openStop = (trips = [T1]) =>
   renderApp({
@@ -19,10 +20,6 @@ const openStop = (trips = [T1]) =>
     path: 'stops/B',
     now: '2027-01-15T10:30:00Z',
   });
-
-const countRequests = (app: RenderedApp) =>
-  app.server.requests.filter(({ resource }) => resource === 'departures')
-    .length;
 
 const getRefreshControl = () => screen.UNSAFE_getByType(RefreshControl);
 
@@ -59,7 +56,7 @@ test.each([
 
   await app.updatePhone({ isForeground: true, isOnline: true });
 
-  expect(countRequests(app)).toBe(2);
+  expect(countRequests(app, 'departures')).toBe(2);
 });
 
 test('sends no request under another screen', async () => {
@@ -68,7 +65,7 @@ test('sends no request under another screen', async () => {
 
   await app.advanceTime(2 * POLL_MS, POLL_MS);
 
-  expect(countRequests(app)).toBe(1);
+  expect(countRequests(app, 'departures')).toBe(1);
 });
 
 test('honors Retry-After when polling and on return', async () => {
@@ -79,11 +76,11 @@ test('honors Retry-After when polling and on return', async () => {
   await app.advanceTime(4 * POLL_MS, POLL_MS);
   await app.updatePhone({ isForeground: false });
   await app.updatePhone({ isForeground: true });
-  expect(countRequests(app)).toBe(2);
+  expect(countRequests(app, 'departures')).toBe(2);
 
   await app.advanceTime(POLL_MS, POLL_MS);
 
-  expect(countRequests(app)).toBe(3);
+  expect(countRequests(app, 'departures')).toBe(3);
 });
 
 test('sends the request of Retry during a Retry-After period', async () => {

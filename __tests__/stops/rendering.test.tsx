@@ -12,13 +12,13 @@ const feed = buildServedFeed(times(300, index => ({ id: `S${100 + index}` })));
 test('mounts about a screenful of 300 stops', async () => {
   await renderApp({ feed });
 
-  expect(countMountedComponents('StopRowContent')).toBeGreaterThan(0);
-  expect(countMountedComponents('StopRowContent')).toBeLessThan(25);
+  expect(countMountedComponents('StopRow')).toBeGreaterThan(0);
+  expect(countMountedComponents('StopRow')).toBeLessThan(25);
 });
 
 test('a star re-renders one star and no row', async () => {
   const app = await renderApp({ feed });
-  const rows = trackRenders('StopRowContent');
+  const rows = trackRenders('StopRow');
   const stars = trackRenders('FavoriteStarButton');
 
   await app.press(
@@ -33,7 +33,7 @@ test('an unchanged position re-renders no row', async () => {
   const app = await renderApp({ feed });
   await selectNearest(app);
   await app.advanceTime(1000);
-  const rows = trackRenders('StopRowContent');
+  const rows = trackRenders('StopRow');
 
   await app.advanceTime(30_000);
 

@@ -128,3 +128,12 @@ test('shows a skeleton until the first timetable arrives', async () => {
     screen.getByRole('progressbar', { name: 'Loading stops' }),
   ).toBeOnTheScreen();
 });
+
+test('hides the search field while no timetable can be downloaded', async () => {
+  await renderApp({
+    feed: buildServedFeed([{ id: 'Ayr' }, { id: 'Bath' }]),
+    phone: { isOnline: false },
+  });
+
+  expect(screen.queryByRole('searchbox')).toBeNull();
+});

@@ -35,3 +35,34 @@ test('acceptance 10: a 31st star shows "Favorites limit reached" and the count s
     ).getValue(),
   ).toHaveLength(30);
 });
+
+test('reports a starred stop as selected', async () => {
+  await renderApp({
+    feed,
+    prepare: ({ phone }) => storeFavorites(phone, ['Ayr']),
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Remove Ayr from favorites' }),
+  ).toBeSelected();
+});
+
+test.each([
+  [0, 'selection'],
+  [30, 'warning'],
+])(
+  'with %i favorites, a star triggers the %s haptic',
+  async (favoriteCount, expectedHaptic) => {
+    const app = await renderApp({
+      feed,
+      prepare: ({ phone }) =>
+        storeFavorites(phone, times(favoriteCount, String)),
+    });
+
+    await app.press(
+      screen.getByRole('button', { name: 'Add Ayr to favorites' }),
+    );
+
+    expect(app.phone.calls.haptics).toEqual([expectedHaptic]);
+  },
+);

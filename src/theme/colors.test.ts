@@ -44,6 +44,7 @@ const TEXT_AND_FILL_PAIRS = [
   ['onPrimary', 'primary'],
   ['onSummary', 'summaryBackground'],
   ['onSummaryMuted', 'summaryBackground'],
+  ['onMapControl', 'mapControl'],
   ['onAccent', 'accent'],
   ['onDestructive', 'destructive'],
 ];

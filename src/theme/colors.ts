@@ -26,6 +26,9 @@ export const lightColors = {
   highlight: '#EFF4FF',
   searchMatch: '#FEF3C7',
   link: '#1D4ED8',
+  /** Light in both themes, so that a button differs from the navy markers. */
+  mapControl: '#FFFFFF',
+  onMapControl: '#0E1734',
   onRoute: '#FFFFFF',
   /** A vehicle whose position is out of date; carries `onRoute` text. */
   staleVehicle: '#6B7280',
@@ -67,6 +70,7 @@ export const darkColors: Colors = {
   highlight: '#14203F',
   searchMatch: '#3D2A08',
   link: '#93B6FF',
+  mapControl: '#E8ECF8',
   successFill: '#0F3322',
   successText: '#86EFAC',
   warningFill: '#3D2A08',

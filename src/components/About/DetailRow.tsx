@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { ThemedText } from '../ui/ThemedText';
@@ -10,8 +11,9 @@ interface Props {
 
 export function DetailRow({ label, value }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={!isLargeText && styles.row}>
       <ThemedText color="textSecondary" style={styles.text}>
         {label}
       </ThemedText>

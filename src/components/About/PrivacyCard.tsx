@@ -20,7 +20,11 @@ const STATEMENTS = [
   },
   {
     title: 'Goes to Google',
-    text: 'Maps come from Google, which sees the area on screen and collects device identifiers, usage, performance and crash data. Sites that you open from News see your visit.',
+    text: 'Maps come from Google. It sees the area on screen, which can be around you, and collects device identifiers, usage, performance and crash data.',
+  },
+  {
+    title: 'Goes to other sites',
+    text: 'A site that you open from a link sees your visit, as it would in your browser.',
   },
 ];
 

@@ -43,7 +43,7 @@ export function TimetableDataCard() {
   return (
     <View style={[cardStyles.filled, styles.card]}>
       <DetailRow label="Operator" value={operatorName} />
-      <DetailRow label="Last updated" value={lastUpdated} />
+      <DetailRow label="Last checked" value={lastUpdated} />
       {timetable && (
         <DetailRow
           label="Network"

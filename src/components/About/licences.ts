@@ -1,4 +1,4 @@
-interface Licence {
+export interface Licence {
   title: string;
   /** The SPDX identifier, as package.json files state it. */
   spdxId: string;

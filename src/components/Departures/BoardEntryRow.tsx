@@ -4,16 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
 import { formatSpokenEntry } from '../../domain/departures/formatBoardEntry';
-import { formatLastKnownDelay } from '../../domain/live/formatLastKnownDelay';
 import type { CallKind } from '../../domain/timetable/stopCalls';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
-import { RouteCodeChip } from '../ui/RouteCodeChip';
-import { ThemedText } from '../ui/ThemedText';
 import { BoardEntryTime } from './BoardEntryTime';
 import { EntryDescription } from './EntryDescription';
+import { EntryRouteChip } from './EntryRouteChip';
+import { LastKnownDelayNote } from './LastKnownDelayNote';
 
 interface Props {
   entry: BoardEntry;
@@ -25,9 +24,7 @@ interface Props {
 }
 
 /** Compares props by value, because an entry is rebuilt when its index changes. */
-export const BoardEntryRow = memo(BoardEntryRowContent, isEqual);
-
-function BoardEntryRowContent({
+export const BoardEntryRow = memo(function BoardEntryRow({
   entry,
   kind,
   isFirst,
@@ -37,16 +34,8 @@ function BoardEntryRowContent({
   const styles = useThemedStyles(createStyles);
   const { timeZone } = usePlatformAdapters().configuration;
   const isStacked = useIsLargeText();
-  const route = { id: entry.routeId ?? entry.routeCode, code: entry.routeCode };
-  const chip = <RouteCodeChip route={route} size="medium" />;
-  const time = (
-    <BoardEntryTime
-      entry={entry}
-      showsScheduledTime
-      style={isStacked && styles.inlineTime}
-    />
-  );
-  const description = <EntryDescription entry={entry} kind={kind} />;
+  const chip = <EntryRouteChip entry={entry} size="medium" />;
+  const time = <BoardEntryTime entry={entry} showsScheduledTime />;
   return (
     <PressableSurface
       aria-label={formatSpokenEntry(entry, kind, timeZone)}
@@ -54,24 +43,27 @@ function BoardEntryRowContent({
       style={[styles.card, isFirst && styles.first, isLast && styles.last]}
     >
       <View style={[styles.content, !isFirst && styles.divided]}>
-        {!isStacked && chip}
-        <View style={styles.body}>
-          <View style={styles.columns}>
-            {!isStacked && <View style={styles.body}>{description}</View>}
-            {time}
-            {isStacked && chip}
+        {isStacked && time}
+        <View style={styles.columns}>
+          {!isStacked && chip}
+          <View style={styles.body}>
+            <View style={styles.columns}>
+              <EntryDescription
+                entry={entry}
+                kind={kind}
+                titleLeading={isStacked && chip}
+              />
+              {!isStacked && time}
+            </View>
+            {entry.lastKnownDelay && (
+              <LastKnownDelayNote delay={entry.lastKnownDelay} />
+            )}
           </View>
-          {isStacked && description}
-          {entry.lastKnownDelay && (
-            <ThemedText variant="metadata" color="textSecondary">
-              {formatLastKnownDelay(entry.lastKnownDelay, timeZone)}
-            </ThemedText>
-          )}
         </View>
       </View>
     </PressableSurface>
   );
-}
+}, isEqual);
 
 const createStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
@@ -92,20 +84,8 @@ const createStyles = ({ colors, radius, space }: Theme) =>
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,
     },
-    content: {
-      flexDirection: 'row',
-      alignItems: 'flex-start',
-      gap: space.md,
-      paddingVertical: space.md,
-    },
+    content: { gap: space.xs, paddingVertical: space.md },
     divided: { borderTopWidth: 1, borderColor: colors.border },
-    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
     body: { flex: 1, gap: 6 },
-    inlineTime: {
-      flex: 1,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      columnGap: space.md,
-    },
   });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
 import type { CallKind } from '../../domain/timetable/stopCalls';
@@ -9,18 +10,23 @@ import { ThemedText } from '../ui/ThemedText';
 interface Props {
   entry: BoardEntry;
   kind: CallKind;
+  /** Precedes the name on its line. */
+  titleLeading: ReactNode;
 }
 
 /** The destination or origin of a row, with its direction and its status. */
-export function EntryDescription({ entry, kind }: Props) {
+export function EntryDescription({ entry, kind, titleLeading }: Props) {
   const styles = useThemedStyles(createStyles);
   const { terminusName, directionLabel } = entry;
   const isNameRepeated = directionLabel.endsWith(terminusName);
   return (
     <View style={styles.description}>
-      <ThemedText variant="rowTitle">
-        {kind === 'arrival' ? `From ${terminusName}` : terminusName}
-      </ThemedText>
+      <View style={styles.title}>
+        {titleLeading}
+        <ThemedText variant="rowTitle" style={styles.name}>
+          {kind === 'arrival' ? `From ${terminusName}` : terminusName}
+        </ThemedText>
+      </View>
       {directionLabel !== '' && (
         <ThemedText
           variant="metadataName"
@@ -44,7 +50,9 @@ export function EntryDescription({ entry, kind }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    description: { gap: space.xxs },
+    description: { flex: 1, gap: space.xxs },
+    title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    name: { flex: 1 },
     badges: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
+  type DragEndParams,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
@@ -11,6 +12,7 @@ import { useThemedStyles } from '../../theme/ThemeContext';
 import { TimeZoneNote } from '../ui/TimeZoneNote';
 import { FavoriteEditRow } from './FavoriteEditRow';
 import { FavoriteRow } from './FavoriteRow';
+import { FavoritesRefreshControl } from './FavoritesRefreshControl';
 import { useFavoriteActions } from './useFavoriteActions';
 
 interface Props {
@@ -24,6 +26,9 @@ interface Props {
 /** The vertical distance after which a pan is a drag, so that swipes reach the row. */
 const DRAG_ACTIVATION_DISTANCE = 20;
 
+/** On Android a refresh control blocks this list's scrolling (react-native-draggable-flatlist issue 578). */
+const CAN_PULL_TO_REFRESH = Platform.OS === 'ios';
+
 export function FavoriteList({
   items,
   isEditing,
@@ -34,6 +39,13 @@ export function FavoriteList({
   const styles = useThemedStyles(createStyles);
   const { triggerHaptic } = usePlatformAdapters();
   const { moveStop } = useFavoriteActions();
+
+  function handleDragEnd({ from, to }: DragEndParams<FavoriteItem>) {
+    // After a drop at the same index, the library repeats this event on every tap with an outdated `from`.
+    if (from !== to) {
+      moveStop(getItem(items, from).stopId, to);
+    }
+  }
 
   function renderItem({
     item,
@@ -69,7 +81,12 @@ export function FavoriteList({
       renderItem={renderItem}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       onDragBegin={() => triggerHaptic('impact')}
-      onDragEnd={({ from, to }) => moveStop(getItem(items, from).stopId, to)}
+      onDragEnd={handleDragEnd}
+      refreshControl={
+        CAN_PULL_TO_REFRESH ? (
+          <FavoritesRefreshControl items={items} />
+        ) : undefined
+      }
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<TimeZoneNote />}

@@ -1,10 +1,14 @@
 import { memo, useMemo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { FavoriteItem } from '../../domain/favorites/favoriteItems';
+import { UNSERVED_STOP_TEXT } from '../../domain/stops/formatSpokenStop';
+import { useFirstLoadError } from '../../hooks/useFirstLoadError';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from '../ui/cardStyles';
 import { InlineAction } from '../ui/InlineAction';
+import { showNotice } from '../ui/showNotice';
 import { ThemedIcon } from '../ui/ThemedIcon';
 import { FavoriteSummary, type SummaryHandlers } from './FavoriteSummary';
 import { LiveFavoriteSummary } from './LiveFavoriteSummary';
@@ -20,7 +24,7 @@ interface Props {
 }
 
 const STATUS_TEXTS = {
-  unserved: 'No scheduled coaches',
+  unserved: UNSERVED_STOP_TEXT,
   removed: 'Stop no longer served',
   noTimetable: 'Times appear once the timetable is downloaded',
 };
@@ -30,6 +34,13 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'moveDown', label: 'Move down' },
   { name: 'remove', label: 'Remove' },
 ];
+
+function explainRemovedStop() {
+  showNotice({
+    title: 'This stop has left the timetable',
+    description: 'Keep it, and its times return if the stop does.',
+  });
+}
 
 export const FavoriteRow = memo(function FavoriteRow({
   item,
@@ -43,10 +54,12 @@ export const FavoriteRow = memo(function FavoriteRow({
   const { moveStop, removeStop } = useFavoriteActions();
   const { stopId, name, details, status } = item;
   const isRemoved = status === 'removed';
+  const hasFirstLoadFailed = useFirstLoadError() !== null;
+  const isLoading = status === 'noTimetable' && !hasFirstLoadFailed;
 
   const handlers = useMemo<SummaryHandlers>(
     () => ({
-      onPress: () => onStopPress(stopId),
+      onPress: isRemoved ? explainRemovedStop : () => onStopPress(stopId),
       onLongPress: onDragStart,
       accessibilityActions: ACCESSIBILITY_ACTIONS,
       onAccessibilityAction({ nativeEvent: { actionName } }) {
@@ -57,7 +70,7 @@ export const FavoriteRow = memo(function FavoriteRow({
         }
       },
     }),
-    [index, moveStop, onDragStart, onStopPress, removeStop, stopId],
+    [index, isRemoved, moveStop, onDragStart, onStopPress, removeStop, stopId],
   );
 
   return (
@@ -80,16 +93,18 @@ export const FavoriteRow = memo(function FavoriteRow({
           <FavoriteSummary
             name={name}
             details={details}
-            content={STATUS_TEXTS[item.status]}
+            content={isLoading ? null : STATUS_TEXTS[item.status]}
             handlers={handlers}
           />
         )}
         {isRemoved ? (
-          <InlineAction
-            label="Remove"
-            color="errorText"
-            onPress={() => removeStop(stopId)}
-          />
+          <FontScaleLimit>
+            <InlineAction
+              label="Remove"
+              color="errorText"
+              onPress={() => removeStop(stopId)}
+            />
+          </FontScaleLimit>
         ) : (
           <Pressable
             aria-hidden

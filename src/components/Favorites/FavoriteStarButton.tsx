@@ -14,6 +14,7 @@ export function FavoriteStarButton({ stop }: Props) {
     <IconButton
       icon="star"
       color="favorite"
+      isSelected
       label={`Remove ${stop.name} from favorites`}
       onPress={() => removeStop(stop.id)}
     />
@@ -21,6 +22,7 @@ export function FavoriteStarButton({ stop }: Props) {
     <IconButton
       icon="star-outline"
       color="textMuted"
+      isSelected={false}
       label={`Add ${stop.name} to favorites`}
       onPress={() => addStop(stop)}
     />

@@ -3,10 +3,11 @@ import type { FavoriteItem } from '../../domain/favorites/favoriteItems';
 import { MAX_FAVORITE_COUNT } from '../../domain/favorites/favorites';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { LiveStatusBanner } from '../Live/LiveStatusBanner';
 import { SavedTripsSection } from '../SavedTrips/SavedTripsSection';
 import { SectionLabel } from '../ui/SectionLabel';
 import { ThemedText } from '../ui/ThemedText';
-import { FavoritesBanner } from './FavoritesBanner';
+import { useFavoritesLiveState } from './useFavoritesLiveState';
 
 interface Props {
   items: FavoriteItem[];
@@ -15,9 +16,14 @@ interface Props {
 
 export function FavoritesHeader({ items, isEditing }: Props) {
   const styles = useThemedStyles(createStyles);
+  const { banner, refresh } = useFavoritesLiveState(items);
   return (
     <>
-      <FavoritesBanner items={items} />
+      <LiveStatusBanner
+        banner={banner}
+        onRetry={refresh}
+        style={styles.banner}
+      />
       <SavedTripsSection isEditing={isEditing} style={styles.trips} />
       <SectionLabel
         title="Stops"
@@ -35,6 +41,7 @@ export function FavoritesHeader({ items, isEditing }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
+    banner: { marginBottom: space.md },
     trips: { marginBottom: space.gutter },
     label: { marginBottom: space.sm },
   });

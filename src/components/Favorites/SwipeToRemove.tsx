@@ -5,6 +5,7 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -50,7 +51,7 @@ function RemoveAction() {
       <ThemedText
         variant="label"
         color="onDestructive"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         Remove
       </ThemedText>

@@ -11,9 +11,10 @@ interface Props {
   onPress(stops: Stop[]): void;
 }
 
-export const ClusterMarker = memo(ClusterMarkerContent);
-
-function ClusterMarkerContent({ group, onPress }: Props) {
+export const ClusterMarker = memo(function ClusterMarker({
+  group,
+  onPress,
+}: Props) {
   const { MapMarker } = usePlatformAdapters();
   const { lat, lon, stops } = group;
   return (
@@ -25,4 +26,4 @@ function ClusterMarkerContent({ group, onPress }: Props) {
       onPress={() => onPress(stops)}
     />
   );
-}
+});

@@ -19,7 +19,7 @@ export function MapButton({ icon, accessibilityLabel, onPress, style }: Props) {
       <IconButton
         icon={icon}
         label={accessibilityLabel}
-        color="onPrimary"
+        color="onMapControl"
         onPress={onPress}
       />
     </View>
@@ -30,7 +30,7 @@ const createStyles = ({ colors, floatingShadow, radius }: Theme) =>
   StyleSheet.create({
     surface: {
       borderRadius: radius.pill,
-      backgroundColor: colors.primary,
+      backgroundColor: colors.mapControl,
       boxShadow: floatingShadow,
     },
   });

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMaxPanelFontScale } from '../../hooks/useFontScale';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { MapButton } from './MapButton';
@@ -22,9 +24,12 @@ export function MapOverlay({
 }: Props) {
   const styles = useThemedStyles(createStyles);
   const { top, left, right } = useSafeAreaInsets();
+  const maxPanelFontScale = useMaxPanelFontScale();
   return (
     <View style={[styles.overlay, { top, left, right }]}>
-      <View style={styles.bannerArea}>{banner}</View>
+      <View style={styles.bannerArea}>
+        <FontScaleLimit>{banner}</FontScaleLimit>
+      </View>
       <MapButton
         icon="crosshairs-gps"
         accessibilityLabel="Recentre map"
@@ -39,7 +44,7 @@ export function MapOverlay({
             onPanelHeightChange(event.nativeEvent.layout.height)
           }
         >
-          {panel}
+          <FontScaleLimit maxScale={maxPanelFontScale}>{panel}</FontScaleLimit>
         </View>
       )}
     </View>
@@ -57,7 +62,7 @@ const createStyles = ({ space }: Theme) =>
       marginBottom: space.lg,
     },
     panel: {
-      maxHeight: '55%',
+      maxHeight: '65%',
       paddingHorizontal: space.md,
       paddingBottom: space.md,
     },

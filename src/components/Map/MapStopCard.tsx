@@ -1,25 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { formatSpokenEntry } from '../../domain/departures/formatBoardEntry';
-import { formatLastKnownDelay } from '../../domain/live/formatLastKnownDelay';
 import {
   formatDistanceFromUser,
   type UserLocation,
 } from '../../domain/location/userLocation';
-import { UNSERVED_STOP_TEXT } from '../../domain/stops/formatSpokenStop';
-import { isStopServed } from '../../domain/stops/nearestStops';
 import { joinMetadata, joinSpokenParts } from '../../domain/text/joinText';
 import { formatStopDetails } from '../../domain/timetable/formatStop';
 import type { Stop } from '../../domain/timetable/model';
 import { useNextDeparture } from '../../hooks/useNextDeparture';
 import { useTimetable } from '../../hooks/useTimetable';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { NextDepartureSummary } from '../Departures/NextDepartureSummary';
+import { useNoDepartureText } from '../Departures/useNoDepartureText';
 import { LiveStatusBanner } from '../Live/LiveStatusBanner';
 import { PressableSurface } from '../ui/PressableSurface';
 import { ThemedIcon } from '../ui/ThemedIcon';
 import { ThemedText } from '../ui/ThemedText';
 import { TimeZoneNote } from '../ui/TimeZoneNote';
-import { NextDepartureLine } from './NextDepartureLine';
 
 interface Props {
   stop: Stop;
@@ -37,9 +36,7 @@ export function MapStopCard({ stop, location, onPress }: Props) {
     formatStopDetails(stop),
     distance && `${distance} away`,
   );
-  const noDepartureText = isStopServed(stop)
-    ? 'No departures in the next 7 days'
-    : UNSERVED_STOP_TEXT;
+  const noDepartureText = useNoDepartureText(stop);
   const spokenDeparture = departure
     ? formatSpokenEntry(departure, 'departure', timeZone)
     : noDepartureText;
@@ -62,22 +59,19 @@ export function MapStopCard({ stop, location, onPress }: Props) {
           <ThemedIcon name="chevron-right" size={22} color="textMuted" />
         </View>
         {departure ? (
-          <NextDepartureLine departure={departure} />
+          <NextDepartureSummary entry={departure} />
         ) : (
           <ThemedText color="textSecondary">{noDepartureText}</ThemedText>
         )}
-        {departure?.lastKnownDelay && (
-          <ThemedText variant="metadata" color="textSecondary">
-            {formatLastKnownDelay(departure.lastKnownDelay, timeZone)}
-          </ThemedText>
-        )}
         {departure && <TimeZoneNote />}
       </PressableSurface>
-      <LiveStatusBanner
-        banner={banner}
-        onRetry={refresh}
-        style={styles.banner}
-      />
+      <FontScaleLimit>
+        <LiveStatusBanner
+          banner={banner}
+          onRetry={refresh}
+          style={styles.banner}
+        />
+      </FontScaleLimit>
     </>
   );
 }

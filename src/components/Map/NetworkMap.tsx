@@ -13,6 +13,7 @@ import { MapOverlay } from './MapOverlay';
 import { MapSelectionPanel } from './MapSelectionPanel';
 import { MapStatusBanner } from './MapStatusBanner';
 import { NetworkMarkers } from './NetworkMarkers';
+import { StatusBarScrim } from './StatusBarScrim';
 import { ThemedMap } from './ThemedMap';
 import { useMapSelection } from './useMapSelection';
 
@@ -76,6 +77,7 @@ export function NetworkMap() {
           />
         </ThemedMap>
       </View>
+      <StatusBarScrim />
       <MapOverlay
         banner={
           !hasSelection && (

@@ -12,9 +12,11 @@ interface Props {
 
 export const ROUTE_LINE_WIDTH = 5;
 
-export const RouteLine = memo(RouteLineContent);
-
-function RouteLineContent({ points, routeId, isPassed = false }: Props) {
+export const RouteLine = memo(function RouteLine({
+  points,
+  routeId,
+  isPassed = false,
+}: Props) {
   const { MapLine } = usePlatformAdapters();
   const { colors, colorScheme } = useTheme();
   if (points.length < 2) {
@@ -30,4 +32,4 @@ function RouteLineContent({ points, routeId, isPassed = false }: Props) {
       zIndex={isPassed ? 0 : 1}
     />
   );
-}
+});

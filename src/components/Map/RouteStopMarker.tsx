@@ -14,9 +14,7 @@ interface Props {
 }
 
 /** A stop on a `RouteLine`, in the route's color or grey once passed. */
-export const RouteStopMarker = memo(RouteStopMarkerContent);
-
-function RouteStopMarkerContent({
+export const RouteStopMarker = memo(function RouteStopMarker({
   stop,
   routeId,
   isTerminus = false,
@@ -35,4 +33,4 @@ function RouteStopMarkerContent({
       onPress={onPress && (() => onPress(stop))}
     />
   );
-}
+});

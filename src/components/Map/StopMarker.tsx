@@ -10,9 +10,11 @@ interface Props {
   onPress?(stop: Stop): void;
 }
 
-export const StopMarker = memo(StopMarkerContent);
-
-function StopMarkerContent({ stop, variant, onPress }: Props) {
+export const StopMarker = memo(function StopMarker({
+  stop,
+  variant,
+  onPress,
+}: Props) {
   const { MapMarker } = usePlatformAdapters();
   return (
     <MapMarker
@@ -25,4 +27,4 @@ function StopMarkerContent({ stop, variant, onPress }: Props) {
       onPress={onPress && (() => onPress(stop))}
     />
   );
-}
+});

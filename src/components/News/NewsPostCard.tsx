@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
-import { formatLinkLabel } from '../../domain/links/webUrl';
+import { getHostName } from '../../domain/links/webUrl';
 import type { Post } from '../../domain/news/posts';
 import { getPostLink, splitPostText } from '../../domain/news/postSegments';
 import { formatPastTime } from '../../domain/time/formatPastTime';
@@ -50,7 +50,7 @@ export const NewsPostCard = memo(function NewsPostCard({
       <NewsPostText segments={segments} onLinkPress={onLinkPress} />
       {link !== null && (
         <WebLinkRow
-          label={formatLinkLabel(link)}
+          label={`More at ${getHostName(link)}`}
           onPress={() => onLinkPress(link)}
         />
       )}
@@ -63,6 +63,8 @@ const createStyles = ({ space }: Theme) =>
     card: { marginBottom: space.md },
     cardWithLink: { paddingBottom: space.xxs },
     header: {
+      // The height of the badge, so that read and unread posts align.
+      minHeight: 24,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

@@ -7,13 +7,14 @@ import { MessageBanner } from '../ui/MessageBanner';
 
 interface Props {
   problem: PostsProblem;
+  isRetrying: boolean;
   onRetry(): void;
 }
 
 const ERROR_MESSAGE = "Couldn't load the latest news";
 
 /** Stands above the cached posts. */
-export function NewsProblemBanner({ problem, onRetry }: Props) {
+export function NewsProblemBanner({ problem, isRetrying, onRetry }: Props) {
   const styles = useThemedStyles(createStyles);
   return problem === 'offline' ? (
     <MessageBanner
@@ -27,14 +28,14 @@ export function NewsProblemBanner({ problem, onRetry }: Props) {
       tone="error"
       icon="alert-circle-outline"
       message={ERROR_MESSAGE}
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: isRetrying ? 'Retrying…' : 'Retry', onPress: onRetry }}
       style={styles.banner}
     />
   );
 }
 
 /** Replaces the list when no post is cached. */
-export function NewsUnavailableState({ problem, onRetry }: Props) {
+export function NewsUnavailableState({ problem, isRetrying, onRetry }: Props) {
   const isOffline = problem === 'offline';
   return (
     <FullScreenState
@@ -45,7 +46,7 @@ export function NewsUnavailableState({ problem, onRetry }: Props) {
           ? 'News loads as soon as you have a connection.'
           : 'Check your connection, then try again.'
       }
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Retry', isBusy: isRetrying, onPress: onRetry }}
     />
   );
 }

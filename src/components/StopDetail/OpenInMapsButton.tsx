@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { Stop } from '../../domain/timetable/model';
-import { useIsLargeText } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -13,11 +13,14 @@ interface Props {
   stop: Stop;
 }
 
+/** In a narrower window the full label would cover the stop's marker. */
+const MIN_WIDTH_FOR_FULL_LABEL = 360;
+
 export function OpenInMapsButton({ stop }: Props) {
   const styles = useThemedStyles(createStyles);
   const { externalApps } = usePlatformAdapters();
-  // A large label would cover the stop's marker.
-  const isLabelVisible = !useIsLargeText();
+  const { width } = useWindowDimensions();
+  const hasRoomForLabel = width >= MIN_WIDTH_FOR_FULL_LABEL * useFontScale();
 
   function openMapsApp() {
     externalApps
@@ -32,10 +35,10 @@ export function OpenInMapsButton({ stop }: Props) {
       style={styles.target}
     >
       <View style={styles.pill}>
-        <ThemedIcon name="open-in-new" size={isLabelVisible ? 16 : 24} />
-        {isLabelVisible && (
-          <ThemedText variant="label">Open in Maps</ThemedText>
-        )}
+        <ThemedIcon name="open-in-new" size={16} />
+        <ThemedText variant="label">
+          {hasRoomForLabel ? 'Open in Maps' : 'Maps'}
+        </ThemedText>
       </View>
     </PressableSurface>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Stop } from '../../domain/timetable/model';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { NewsCardRow } from '../News/NewsCardRow';
 import { CardRow } from '../ui/CardRow';
 
 interface Props {
@@ -34,6 +35,7 @@ export function StopShortcuts({ stop, onViewTimetable }: Props) {
           navigation.navigate('DirectCoaches', { fromStopId: stop.id })
         }
       />
+      <NewsCardRow />
     </View>
   );
 }

@@ -1,9 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatStopRouteSummary } from '../../domain/stops/formatSpokenStop';
+import { isStopServed } from '../../domain/stops/nearestStops';
+import { joinMetadata } from '../../domain/text/joinText';
 import { formatStopDetails } from '../../domain/timetable/formatStop';
 import { listStopRoutes } from '../../domain/timetable/lookup';
 import type { Stop } from '../../domain/timetable/model';
+import { useMaxPanelFontScale } from '../../hooks/useFontScale';
 import { useTimetable } from '../../hooks/useTimetable';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { StopLocationMap } from '../Map/StopLocationMap';
@@ -18,23 +23,37 @@ interface Props {
 const MAX_CHIP_COUNT = 5;
 
 /** The stop's name, code, routes and map. */
-export const StopSummary = memo(function StopSummaryContent({ stop }: Props) {
+export const StopSummary = memo(function StopSummary({ stop }: Props) {
   const styles = useThemedStyles(createStyles);
-  const routes = listStopRoutes(useTimetable(), stop);
-  const details = formatStopDetails(stop);
+  const timetable = useTimetable();
+  const maxFontScale = useMaxPanelFontScale();
+  // The board below already says that an unserved stop has no coaches.
+  const routeSummary = isStopServed(stop)
+    ? formatStopRouteSummary(timetable, stop)
+    : null;
+  const details = joinMetadata(formatStopDetails(stop), routeSummary);
   return (
-    <View>
-      <ThemedText role="heading" variant="title">
-        {stop.name}
-      </ThemedText>
-      <View style={styles.details}>
-        {details !== '' && <ThemedText color="textMuted">{details}</ThemedText>}
-        <RouteChipList routes={routes} maxChipCount={MAX_CHIP_COUNT} />
+    <FontScaleLimit maxScale={maxFontScale}>
+      <View>
+        <ThemedText role="heading" variant="title">
+          {stop.name}
+        </ThemedText>
+        <View style={styles.details}>
+          {details !== '' && (
+            <ThemedText color="textMuted">{details}</ThemedText>
+          )}
+          {routeSummary === null && (
+            <RouteChipList
+              routes={listStopRoutes(timetable, stop)}
+              maxChipCount={MAX_CHIP_COUNT}
+            />
+          )}
+        </View>
+        <StopLocationMap stop={stop}>
+          <OpenInMapsButton stop={stop} />
+        </StopLocationMap>
       </View>
-      <StopLocationMap stop={stop}>
-        <OpenInMapsButton stop={stop} />
-      </StopLocationMap>
-    </View>
+    </FontScaleLimit>
   );
 });
 

@@ -31,9 +31,7 @@ interface Props {
   hasFavoriteStar?: boolean;
 }
 
-export const StopRow = memo(StopRowContent);
-
-function StopRowContent({
+export const StopRow = memo(function StopRow({
   stop,
   onPress,
   queryWords = [],
@@ -61,6 +59,7 @@ function StopRowContent({
             <HighlightedText text={stop.name} queryWords={queryWords} />
           </ThemedText>
           <View style={styles.details}>
+            {isLargeText && distanceText}
             {details !== '' && (
               <ThemedText
                 variant="metadata"
@@ -83,7 +82,6 @@ function StopRowContent({
               </ThemedText>
             )}
           </View>
-          {isLargeText && distanceText}
         </View>
         {!isLargeText && distanceText}
       </PressableSurface>
@@ -91,7 +89,7 @@ function StopRowContent({
       <View style={styles.divider} />
     </View>
   );
-}
+});
 
 const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({

@@ -3,7 +3,7 @@ import { useTimetableRefresh } from '../../hooks/useTimetableRefresh';
 import { EmptyState } from '../ui/EmptyState';
 
 const DESCRIPTIONS = {
-  initial: 'Your saved copy ends before this date.',
+  initial: 'The copy on your phone has no times for this day.',
   failed: "Couldn't update it. Check your connection and try again.",
   unchanged: 'The operator has not published a newer one yet.',
 };

@@ -2,12 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimetableStore } from '../../contexts/TimetableContext';
-import { useIsOnline } from '../../hooks/useDeviceState';
+import { useFirstLoadError } from '../../hooks/useFirstLoadError';
 import {
   LoadedTimetableContext,
   useOptionalTimetable,
 } from '../../hooks/useTimetable';
-import { useTimetableRefresh } from '../../hooks/useTimetableRefresh';
+import { useRefreshTimetable } from '../../hooks/useTimetableRefresh';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import { TimetableGateError } from './TimetableGateError';
 import { TimetableGateProgress } from './TimetableGateProgress';
 
@@ -34,15 +35,16 @@ export function TimetableGate({
 }
 
 function FirstLoadState({ skeleton }: Props) {
-  const isOnline = useIsOnline();
-  const { isRefreshing, error, refreshTimetable } = useTimetableRefresh();
-  const failure = isOnline ? error : { kind: 'offline' as const };
-  if (failure && !isRefreshing) {
-    return <TimetableGateError error={failure} onRetry={refreshTimetable} />;
+  const error = useFirstLoadError();
+  const refreshTimetable = useRefreshTimetable();
+  if (error) {
+    return <TimetableGateError error={error} onRetry={refreshTimetable} />;
   }
   return (
     <View style={styles.container}>
-      <TimetableGateProgress />
+      <FontScaleLimit>
+        <TimetableGateProgress />
+      </FontScaleLimit>
       {skeleton}
     </View>
   );

@@ -45,7 +45,7 @@ export function EmptyState({
       {action && (
         <ActionButton
           {...action}
-          style={action.variant !== 'link' && styles.button}
+          style={action.variant === 'link' ? styles.link : styles.button}
         />
       )}
     </View>
@@ -54,7 +54,12 @@ export function EmptyState({
 
 const createStyles = ({ colors, radius, space }: Theme) =>
   StyleSheet.create({
-    container: { alignItems: 'center', gap: space.xs, padding: space.gutter },
+    container: {
+      alignItems: 'center',
+      gap: space.xs,
+      padding: space.gutter,
+      paddingTop: space.lg,
+    },
     iconCircle: {
       width: 72,
       height: 72,
@@ -66,5 +71,7 @@ const createStyles = ({ colors, radius, space }: Theme) =>
     },
     text: { maxWidth: '100%', textAlign: 'center' },
     description: { width: 280 },
+    // A link's touch target already pads its text.
+    link: { marginBottom: -space.gutter },
     button: { marginTop: space.gutter },
   });

@@ -33,7 +33,7 @@ export function MessageBanner({ tone, icon, message, action, style }: Props) {
       ]}
     >
       <View style={styles.content}>
-        <ThemedIcon name={icon} size={20} color={color} />
+        {!isLargeText && <ThemedIcon name={icon} size={20} color={color} />}
         <ThemedText color={color} style={styles.message}>
           {message}
         </ThemedText>

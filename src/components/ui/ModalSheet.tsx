@@ -12,11 +12,11 @@ import ActionSheet, {
 } from 'react-native-actions-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { useMaxPanelFontScale } from '../../hooks/useFontScale';
 import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
@@ -39,7 +39,7 @@ export function ModalSheet({
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
   const isMotionReduced = useReducedMotion();
-  const isShortWindow = useIsShortWindow();
+  const maxTitleFontScale = useMaxPanelFontScale();
   const sheetRef = useRef<ActionSheetRef>(null);
 
   useEffect(() => sheetRef.current?.show(), []);
@@ -79,9 +79,7 @@ export function ModalSheet({
         >
           <View style={styles.header}>
             {leading}
-            <FontScaleLimit
-              maxScale={isShortWindow ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE}
-            >
+            <FontScaleLimit maxScale={maxTitleFontScale}>
               <View style={styles.titles}>
                 <ThemedText role="heading" variant="header" numberOfLines={3}>
                   {title}

@@ -10,8 +10,3 @@ export function getHostName(url: string): string | null {
 export function isWebUrl(url: string): boolean {
   return getHostName(url) !== null;
 }
-
-/** Returns `url` without its scheme and trailing slash, as a link's label. */
-export function formatLinkLabel(url: string): string {
-  return url.replace(/^https?:\/\/|\/$/gi, '');
-}

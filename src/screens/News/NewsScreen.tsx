@@ -8,6 +8,7 @@ import { NewsSkeleton } from '../../components/skeletons/NewsSkeleton';
 import { FullScreenState } from '../../components/ui/FullScreenState';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { usePosts } from '../../hooks/usePosts';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { RootScreenProps } from '../screenParams';
 
 export function NewsScreen({ navigation }: RootScreenProps<'News'>) {
@@ -21,7 +22,15 @@ export function NewsScreen({ navigation }: RootScreenProps<'News'>) {
     if (posts?.length) {
       return (
         <>
-          {problem && <NewsProblemBanner problem={problem} onRetry={refresh} />}
+          {problem && (
+            <FontScaleLimit>
+              <NewsProblemBanner
+                problem={problem}
+                isRetrying={isFetching}
+                onRetry={refresh}
+              />
+            </FontScaleLimit>
+          )}
           <NewsPostList
             posts={posts}
             onRefresh={refresh}
@@ -31,7 +40,13 @@ export function NewsScreen({ navigation }: RootScreenProps<'News'>) {
       );
     }
     if (problem) {
-      return <NewsUnavailableState problem={problem} onRetry={refresh} />;
+      return (
+        <NewsUnavailableState
+          problem={problem}
+          isRetrying={isFetching}
+          onRetry={refresh}
+        />
+      );
     }
     if (!posts) {
       return <NewsSkeleton />;

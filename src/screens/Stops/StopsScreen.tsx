@@ -6,6 +6,7 @@ import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { useFirstLoadError } from '../../hooks/useFirstLoadError';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import { useStopOrder } from '../../hooks/useStopOrder';
 import type { Theme } from '../../theme/theme';
@@ -19,22 +20,25 @@ const ORDER_SEGMENTS = [
 export function StopsScreen() {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
+  const hasFirstLoadFailed = useFirstLoadError() !== null;
   const [query, setQuery] = useState('');
   const { order, selectOrder } = useStopOrder();
   return (
     <ScreenLayout title="Stops">
-      <View style={styles.controls}>
-        <SearchField
-          label={isLargeText ? 'Search stops' : 'Search stop name or code'}
-          value={query}
-          onChangeText={setQuery}
-        />
-        <SegmentedControl
-          segments={ORDER_SEGMENTS}
-          selectedValue={order}
-          onSelect={selectOrder}
-        />
-      </View>
+      {!hasFirstLoadFailed && (
+        <View style={styles.controls}>
+          <SearchField
+            label={isLargeText ? 'Search stops' : 'Search stop name or code'}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <SegmentedControl
+            segments={ORDER_SEGMENTS}
+            selectedValue={order}
+            onSelect={selectOrder}
+          />
+        </View>
+      )}
       <TimetableGate skeleton={<StopListSkeleton />}>
         <StopSearchResults
           query={query}

@@ -1,3 +1,4 @@
+import { failStoreWrites } from '../failStoreWrites';
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
@@ -15,6 +16,16 @@ export const scenes: Scene[] = [
       preview.server.setSwitches({ trips: { errorStatus: 500 } });
       await preview.open('routes');
       await page.getByText("Couldn't load the timetable").waitFor();
+    },
+  },
+  {
+    name: 'first-launch-disk-full',
+    phone: { isOnline: false },
+    async arrange({ preview, page }) {
+      await preview.open('stops');
+      await failStoreWrites(page, 'timetable');
+      await preview.updatePhone({ isOnline: true });
+      await page.getByText("Couldn't save the timetable").waitFor();
     },
   },
 ];

@@ -2,6 +2,7 @@ import { createPosition } from '../../../fakes/phoneState';
 import { buildFeed } from '../../../fixtures/buildFeed';
 import { buildTrip } from '../../../fixtures/buildRecords';
 import type { Scene } from '../scene';
+import { suspendTimeouts } from '../suspendTimeouts';
 
 const IN_FIFE = { position: createPosition({ lat: 56.04, lon: -3.36 }) };
 
@@ -94,6 +95,7 @@ export const scenes: Scene[] = [
   {
     name: 'map-loading',
     async arrange({ preview, page }) {
+      await suspendTimeouts(page);
       preview.server.setSwitches({ stops: { isHanging: true } });
       await preview.open('map');
       await page.getByLabel('Loading the map').waitFor();

@@ -3,6 +3,7 @@ import type { PreviewPage } from '../../../../e2e/support/PreviewPage';
 import { buildFeed } from '../../../fixtures/buildFeed';
 import { T1 } from '../../../fixtures/sampleTrips';
 import type { Scene } from '../scene';
+import { suspendTimeouts } from '../suspendTimeouts';
 
 /** Opens Kinross with a late, a cancelled and an untracked coach. */
 async function openKinross(preview: PreviewPage) {
@@ -29,6 +30,16 @@ export const scenes: Scene[] = [
       await openKinross(preview);
       await page.getByRole('tab', { name: 'Arrivals' }).click();
       await preview.waitForNetworkIdle();
+    },
+  },
+  {
+    name: 'stop-detail-arrivals-unconfirmed',
+    now: '2027-01-15T22:10:00Z',
+    async arrange({ preview, page }) {
+      preview.server.setSwitches({ allTrips: { isUntracked: true } });
+      await preview.open('stops/ABF');
+      await page.getByRole('tab', { name: 'Arrivals' }).click();
+      await waitForText(page, 'Due earlier, not confirmed');
     },
   },
   {
@@ -100,6 +111,7 @@ export const scenes: Scene[] = [
   {
     name: 'stop-detail-loading',
     async arrange({ preview, page }) {
+      await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('stops/KIN');
       await page.getByLabel('Loading stop', { exact: true }).waitFor();

@@ -1,5 +1,10 @@
+import times from 'lodash/times';
+import { seedFavorites } from '../../../../e2e/support/seedFavorites';
+import { MAX_FAVORITE_COUNT } from '../../../../src/domain/favorites/favorites';
 import { createPosition } from '../../../fakes/phoneState';
+import { failStoreWrites } from '../failStoreWrites';
 import type { Scene } from '../scene';
+import { suspendTimeouts } from '../suspendTimeouts';
 
 const EDINBURGH = { lat: 55.9555, lon: -3.1957 };
 
@@ -65,9 +70,33 @@ export const scenes: Scene[] = [
   {
     name: 'stops-loading',
     async arrange({ preview, page }) {
+      await suspendTimeouts(page);
       preview.server.setSwitches({ stops: { isHanging: true } });
       await preview.open('stops');
       await page.getByLabel('Loading stops').waitFor();
+    },
+  },
+  {
+    name: 'stops-favorites-limit',
+    async arrange({ preview, page }) {
+      await suspendTimeouts(page);
+      await seedFavorites(
+        preview,
+        times(MAX_FAVORITE_COUNT, index => ({ id: `S${index}`, name: 'Stop' })),
+      );
+      await preview.open('stops');
+      await page.getByLabel('Add Aberdeen to favorites').click();
+      await page.getByText('Favorites limit reached').waitFor();
+    },
+  },
+  {
+    name: 'stops-disk-full',
+    async arrange({ preview, page }) {
+      await suspendTimeouts(page);
+      await preview.open('stops');
+      await failStoreWrites(page, 'userData');
+      await page.getByLabel('Add Aberdeen to favorites').click();
+      await page.getByText("Couldn't save that change").waitFor();
     },
   },
 ];
