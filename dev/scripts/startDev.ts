@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { setTimeout } from 'node:timers/promises';
 import { LOOPBACK_HOST } from '../feed-server/loopback';
 import { assertPortIsFree } from '../preview/server/assertPortIsFree';
 import { parseDevArguments } from '../preview/server/parseDevArguments';
@@ -6,6 +7,7 @@ import { startBackend } from '../preview/server/startBackend';
 import { startPreviewServer } from '../preview/server/startPreviewServer';
 
 const PORTS = { Preview: 5173, 'Feed server': 4000, Metro: 8081 };
+const STATUS_POLL_INTERVAL_MS = 250;
 const USAGE = 'Usage: npm run dev [-- --data DIR --now ISO]';
 
 /** Metro is the only child process. It ends with this one, and this one with it. */
@@ -28,6 +30,17 @@ function startMetro() {
   }
 }
 
+async function waitUntilMetroIsRunning() {
+  const isRunning = () =>
+    fetch(`http://${LOOPBACK_HOST}:${PORTS.Metro}/status`).then(
+      response => response.ok,
+      () => false,
+    );
+  while (!(await isRunning())) {
+    await setTimeout(STATUS_POLL_INTERVAL_MS);
+  }
+}
+
 async function startDev() {
   const options = parseDevArguments(process.argv.slice(2));
   for (const [serviceName, port] of Object.entries(PORTS)) {
@@ -40,6 +53,8 @@ async function startDev() {
   });
   await startPreviewServer(settings, PORTS.Preview);
   startMetro();
+  // Metro's banner would otherwise scroll the addresses out of view.
+  await waitUntilMetroIsRunning();
 
   const { operatorName, timeZone } = settings.configuration;
   const now = new Date(Date.now() + settings.clockOffsetMs).toISOString();
