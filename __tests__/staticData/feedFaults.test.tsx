@@ -11,7 +11,9 @@ import {
 
 const overlongTrip = buildTrip({ id: 'T2', calls: ['A 10:00', 'B 241:00'] });
 
-const withTrips = (trips: unknown) => ({
+const oversizedBody = JSON.stringify(NEW_FEED.trips).padEnd(100_000_001);
+
+const createTripsResponse = (trips: unknown) => ({
   trips: { rawBody: JSON.stringify(trips) },
 });
 
@@ -22,13 +24,20 @@ it.each<[string, Partial<Switches>]>([
   ['one collection always returns 304', { stops: { isNotModified: true } }],
   ['a body is truncated', { trips: { isTruncated: true } }],
   ['a captive portal answers', { allResources: { isCaptivePortal: true } }],
-  ['a collection is not an array', withTrips({ error: 'Maintenance' })],
-  ['a collection is empty', withTrips([])],
+  [
+    'a collection is not an array',
+    createTripsResponse({ error: 'Maintenance' }),
+  ],
+  ['a collection is empty', createTripsResponse([])],
   [
     'a collection is mostly invalid',
-    withTrips([...NEW_FEED.trips, {}, {}, {}]),
+    createTripsResponse([...NEW_FEED.trips, {}, {}, {}]),
   ],
-  ['a trip exceeds 240 hours', withTrips([...NEW_FEED.trips, overlongTrip])],
+  ['a body exceeds 100 MB', { trips: { rawBody: oversizedBody } }],
+  [
+    'a trip exceeds 240 hours',
+    createTripsResponse([...NEW_FEED.trips, overlongTrip]),
+  ],
 ])(
   'keeps the timetable, its ETags and the user data when %s',
   async (_, switches) => {

@@ -54,7 +54,20 @@ describe('full disk', () => {
   it('keeps the old timetable and frees the partial new one', async () => {
     const app = await openWithChangedFeed();
     const timetableValues = readStore(app, 'timetable');
+    const userData = readStore(app, 'userData');
     app.phone.storage.failWritesAfter(3);
+
+    await resumeAfter(app, STALE_AGE_MS);
+
+    expect(getDepartureTime()).toBe('10:00');
+    expect(readStore(app, 'timetable')).toEqual(timetableValues);
+    expect(readStore(app, 'userData')).toEqual(userData);
+  });
+
+  it('keeps the timetable when the write after a 304 fails', async () => {
+    const app = await openStopA();
+    const timetableValues = readStore(app, 'timetable');
+    app.phone.storage.failWritesAfter(0);
 
     await resumeAfter(app, STALE_AGE_MS);
 
@@ -168,6 +181,7 @@ describe('unreadable value', () => {
 
   it('recovers when a 304 arrives for a cache that has proved unreadable', async () => {
     const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
+    const userData = readStore(app, 'userData');
     app.server.setSwitches({ trips: { latencyMs: 1000 } });
     await app.skipTime(STALE_AGE_MS);
 
@@ -176,6 +190,7 @@ describe('unreadable value', () => {
 
     expect(takeStaticRequests(app)).toContain('trips 304');
     expect(getDepartureTime()).toBe('10:00');
+    expect(readStore(app, 'userData')).toEqual(userData);
   });
 
   it('stops downloading when every write is corrupted', async () => {
