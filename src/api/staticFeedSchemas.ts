@@ -18,9 +18,11 @@ import {
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-/** Line breaks, tabs and no-break spaces would disturb a row's layout and the A–Z order. */
+/** Control characters and no-break spaces would disturb a row's layout and the A–Z order. */
 const singleLineSchema = textSchema.transform(value =>
-  typeof value === 'string' ? value.replace(/\s+/g, ' ') : value,
+  typeof value === 'string'
+    ? value.replace(/[\s\p{Cc}]+/gu, ' ').trim()
+    : value,
 );
 
 const directionIdSchema = mixed(

@@ -52,6 +52,12 @@ describe('stops', () => {
     expect(stops[0]?.name).toBe('Perth Bus Station');
   });
 
+  it('removes the NUL padding of a name', () => {
+    const { stops } = convert({ stops: [{ id: 'A', name: 'Perth\0\0' }] });
+
+    expect(stops[0]?.name).toBe('Perth');
+  });
+
   it('lists a route once at a stop that it visits twice', () => {
     expect(convert({ trips: [L1] }).findStop('B')?.routeIds).toEqual(['R1']);
   });
