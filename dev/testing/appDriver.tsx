@@ -32,8 +32,11 @@ export function createAppDriver(
   return {
     launchApp,
     perform: performAction,
+    // An async handler can wait for a fake timer, so its promise is not awaited.
     press: (element: TestElement) =>
-      performAction(() => fireEvent.press(element)),
+      performAction(() => {
+        fireEvent.press(element);
+      }),
     changeText: (element: TestElement, text: string) =>
       performAction(() => fireEvent.changeText(element, text)),
     updatePhone: (changes: Partial<PhoneState>) =>
