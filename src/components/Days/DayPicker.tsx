@@ -3,6 +3,7 @@ import { formatWeek, getWeek } from '../../domain/days/week';
 import type { IsoDate } from '../../domain/time/calendar';
 import { useTimetable } from '../../hooks/useTimetable';
 import { useToday } from '../../hooks/useToday';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { IconButton } from '../ui/IconButton';
@@ -26,7 +27,9 @@ export function DayPicker({ selectedDate, onSelect }: Props) {
       <View style={styles.weekRow}>
         <View style={styles.weekLabel}>
           <ThemedText variant="labelStrong">{formatWeek(week)}</ThemedText>
-          <TimeZoneNote isAlwaysVisible />
+          <FontScaleLimit>
+            <TimeZoneNote isAlwaysVisible />
+          </FontScaleLimit>
         </View>
         <IconButton
           icon="chevron-left"

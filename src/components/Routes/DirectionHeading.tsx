@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { splitRouteName } from '../../domain/routes/formatRoute';
 import type { RouteDirection } from '../../domain/routes/routeDirection';
 import { joinMetadata } from '../../domain/text/joinText';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { RouteCodeChip } from '../ui/RouteCodeChip';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -24,22 +24,16 @@ export function DirectionHeading({ routeDirection, detail }: Props) {
   return (
     <View style={styles.heading}>
       <RouteCodeChip route={route} size="large" />
-      <View style={styles.text}>
-        <ThemedText
-          role="heading"
-          variant="subtitle"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {direction.label}
-        </ThemedText>
-        <ThemedText
-          variant="metadataName"
-          color="textMuted"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {subtitle}
-        </ThemedText>
-      </View>
+      <FontScaleLimit>
+        <View style={styles.text}>
+          <ThemedText role="heading" variant="subtitle">
+            {direction.label}
+          </ThemedText>
+          <ThemedText variant="metadataName" color="textMuted">
+            {subtitle}
+          </ThemedText>
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

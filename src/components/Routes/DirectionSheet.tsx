@@ -2,6 +2,7 @@ import { formatDirectionSummary } from '../../domain/routes/directionSummary';
 import { splitRouteName } from '../../domain/routes/formatRoute';
 import type { RouteDirection } from '../../domain/routes/routeDirection';
 import { useClockSelector } from '../../hooks/useClockSelector';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import { useTimetable } from '../../hooks/useTimetable';
 import { CardRow } from '../ui/CardRow';
 import { ModalSheet } from '../ui/ModalSheet';
@@ -45,6 +46,7 @@ interface DirectionChoiceProps extends Pick<Props, 'onSelect'> {
 
 function DirectionChoice({ routeDirection, onSelect }: DirectionChoiceProps) {
   const timetable = useTimetable();
+  const isLargeText = useIsLargeText();
   const summary = useClockSelector(now =>
     formatDirectionSummary(timetable, routeDirection, now),
   );
@@ -52,7 +54,7 @@ function DirectionChoice({ routeDirection, onSelect }: DirectionChoiceProps) {
     <CardRow
       title={routeDirection.direction.label}
       subtitle={summary}
-      leading={<ThemedIcon name="arrow-right" size={22} />}
+      leading={!isLargeText && <ThemedIcon name="arrow-right" size={22} />}
       onPress={() => onSelect(routeDirection)}
     />
   );

@@ -10,13 +10,12 @@ import {
 } from '../../domain/routes/routeDirection';
 import { formatCount } from '../../domain/text/formatCount';
 import type { Stop } from '../../domain/timetable/model';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useTimetable } from '../../hooks/useTimetable';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { ActionButton } from '../ui/ActionButton';
+import { BottomActionBar } from '../ui/BottomActionBar';
 import { FullScreenState } from '../ui/FullScreenState';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { ListMapToggle, type ListMapView } from '../ui/ListMapToggle';
 import { DirectionHeading } from './DirectionHeading';
 import { RouteStopList } from './RouteStopList';
 import { RouteStopMap } from './RouteStopMap';
@@ -28,11 +27,6 @@ interface Props {
   onBack(): void;
 }
 
-const VIEW_SEGMENTS = [
-  { value: 'list', label: 'List' },
-  { value: 'map', label: 'Map' },
-] as const;
-
 export function RouteStops({
   routeDirection,
   onStopPress,
@@ -40,9 +34,8 @@ export function RouteStops({
   onBack,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const paddingBottom = useBottomPadding();
   const timetable = useTimetable();
-  const [view, setView] = useState('list');
+  const [view, setView] = useState<ListMapView>('list');
   const directionStops = useMemo(
     () => listDirectionStops(timetable, routeDirection),
     [routeDirection, timetable],
@@ -65,11 +58,7 @@ export function RouteStops({
           routeDirection={routeDirection}
           detail={formatCount(countDistinctStops(directionStops), 'stop')}
         />
-        <SegmentedControl
-          segments={VIEW_SEGMENTS}
-          selectedValue={view}
-          onSelect={setView}
-        />
+        <ListMapToggle view={view} onSelect={setView} />
       </View>
       {/* The key resets the scroll position and the camera after a swap. */}
       <View key={getRouteDirectionKey(routeDirection)} style={styles.content}>
@@ -87,18 +76,16 @@ export function RouteStops({
           />
         )}
       </View>
-      <View style={[styles.footer, { paddingBottom }]}>
-        <ActionButton
-          label="Timetable"
-          icon="calendar-clock"
-          onPress={onTimetablePress}
-        />
-      </View>
+      <BottomActionBar
+        label="Timetable"
+        icon="calendar-clock"
+        onPress={onTimetablePress}
+      />
     </>
   );
 }
 
-const createStyles = ({ colors, space }: Theme) =>
+const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
     heading: {
       gap: space.md,
@@ -107,10 +94,4 @@ const createStyles = ({ colors, space }: Theme) =>
       paddingBottom: space.sm,
     },
     content: { flex: 1 },
-    footer: {
-      paddingHorizontal: space.gutter,
-      paddingTop: space.md,
-      borderTopWidth: 1,
-      borderTopColor: colors.border,
-    },
   });

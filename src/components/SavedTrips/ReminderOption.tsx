@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -20,6 +21,7 @@ export function ReminderOption({
   onPress,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <PressableSurface
       role="radio"
@@ -27,7 +29,11 @@ export function ReminderOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[
+        styles.option,
+        isLargeText && styles.wide,
+        isSelected && styles.selected,
+      ]}
     >
       <ThemedText
         variant="label"
@@ -43,15 +49,16 @@ const createStyles = ({ colors, radius, space, touchTarget }: Theme) =>
   StyleSheet.create({
     option: {
       flexGrow: 1,
-      minWidth: touchTarget,
+      flexBasis: touchTarget,
       minHeight: touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
-      padding: space.xs,
+      paddingVertical: space.xs,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: radius.control,
       backgroundColor: colors.surface,
     },
+    wide: { flexBasis: '30%' },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   });

@@ -65,7 +65,6 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
   return (
     <View style={styles.picker}>
       <SectionLabel title={TITLES[stopRole]} />
-      {reminder && <ReminderPermissionBanner />}
       <View
         role="radiogroup"
         aria-label={TITLES[stopRole]}
@@ -90,15 +89,15 @@ export function ReminderPicker({ trip, stopRole, callTime, onChange }: Props) {
           />
         ))}
       </View>
-
+      {reminder && <ReminderPermissionBanner />}
       {selectedLead !== undefined && (
         <View accessible aria-live="polite">
           <ThemedText variant="labelStrong">
             {recordText ?? 'Reminder not set yet'}
           </ThemedText>
           <ThemedText variant="metadata" color="textMuted">
-            A late coach can catch up, so the reminder follows a delay only
-            while Waypost is open and has live times.
+            It waits for a late coach only while Waypost is open and online, so
+            it may come early.
           </ThemedText>
         </View>
       )}

@@ -39,8 +39,12 @@ export function SavedTripItem({ trip, isEditing }: Props) {
       )}
       {reminderText && (
         <View style={styles.reminder}>
-          <ThemedIcon name="bell-ring-outline" size={16} color="textMuted" />
-          <ThemedText variant="metadata" color="textMuted" style={styles.text}>
+          <ThemedIcon
+            name="bell-ring-outline"
+            size={16}
+            color="textSecondary"
+          />
+          <ThemedText variant="label" color="textSecondary" style={styles.text}>
             {reminderText}
           </ThemedText>
         </View>
@@ -64,7 +68,7 @@ const createStyles = ({ space }: Theme) =>
     reminder: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: space.xs,
+      gap: space.sm,
       paddingHorizontal: space.xs,
     },
     text: { flexShrink: 1 },

@@ -1,20 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatSpokenSummary,
-  formatSummaryStatus,
-} from '../../domain/service/formatSummary';
+import { formatSpokenSummary } from '../../domain/service/formatSummary';
 import type { TripSummary } from '../../domain/service/tripSummary';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { createCardStyles } from '../ui/cardStyles';
 import { ModalSheet } from '../ui/ModalSheet';
 import { PressableSurface } from '../ui/PressableSurface';
 import { ThemedIcon } from '../ui/ThemedIcon';
-import { ThemedText } from '../ui/ThemedText';
 import { SummaryCall } from './SummaryCall';
+import { SummaryFooter } from './SummaryFooter';
 import { SummaryHeading } from './SummaryHeading';
+import { SummaryProgressBar } from './SummaryProgressBar';
 import { TripSummaryCard } from './TripSummaryCard';
 
 interface Props {
@@ -34,19 +31,12 @@ export function CompactTripSummary({ summary }: Props) {
         onPress={() => setIsExpanded(true)}
         style={[cardStyles.summary, styles.card]}
       >
-        <View style={styles.heading}>
-          <SummaryHeading summary={summary} isCompact />
+        <SummaryHeading summary={summary} isCompact>
           <ThemedIcon name="arrow-expand" size={16} color="onSummaryMuted" />
-        </View>
+        </SummaryHeading>
         <SummaryCall summary={summary} layout="compact" />
-        <ThemedText
-          variant="metadata"
-          color="onSummaryMuted"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          numberOfLines={1}
-        >
-          {formatSummaryStatus(summary)}
-        </ThemedText>
+        <SummaryProgressBar percent={summary.progressPercent} />
+        <SummaryFooter summary={summary} />
       </PressableSurface>
       {isExpanded && (
         <ModalSheet title="Summary" onClose={() => setIsExpanded(false)}>
@@ -59,6 +49,5 @@ export function CompactTripSummary({ summary }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    card: { gap: space.xs, padding: space.md },
-    heading: { flexDirection: 'row', alignItems: 'flex-start' },
+    card: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
   });

@@ -1,6 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { createSavedTrip } from '../../domain/savedTrips/savedStops';
 import { findSavedTrip } from '../../domain/savedTrips/savedTrip';
 import {
   hasPassengerStop,
@@ -11,19 +9,21 @@ import { getServicePage } from '../../domain/service/servicePage';
 import { getTripInstanceId } from '../../domain/timetable/tripInstance';
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { useIsLargeText } from '../../hooks/useFontScale';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLiveTrip } from '../../hooks/useLiveTrip';
 import { useReminderRecords, useSavedTrips } from '../../hooks/useSavedTrips';
 import { useSavedTripActions } from '../SavedTrips/useSavedTripActions';
+import { BottomActionBar } from '../ui/BottomActionBar';
 import { IconButton } from '../ui/IconButton';
+import type { ListMapView } from '../ui/ListMapToggle';
 import { ScreenLayout } from '../ui/ScreenLayout';
-import { showNotice } from '../ui/showNotice';
-import { SaveTripBar } from './SaveTripBar';
 import { ServiceMap } from './ServiceMap';
-import { ServiceOverview, type ServiceView } from './ServiceOverview';
+import { ServiceOverview } from './ServiceOverview';
 import { ServiceStopSheet } from './ServiceStopSheet';
 import { ServiceTimeline } from './ServiceTimeline';
-import { ShareTripButton } from './ShareTripButton';
+import { useSaveMarkedStops } from './useSaveMarkedStops';
+import { SHARE_ICON, useShareTrip } from './useShareTrip';
 
 interface Props {
   service: Service;
@@ -31,15 +31,19 @@ interface Props {
   onBack(): void;
 }
 
-/** Below this window height, the full summary card leaves too little of the list. */
-const MIN_REGULAR_HEIGHT = 640;
+const SAVE_ACTION = {
+  icon: 'bookmark-outline',
+  label: 'Save as my trip',
+} as const;
 
 export function ServiceContent({ service, markedStops, onBack }: Props) {
   const id = getTripInstanceId(service.instance);
   const live = useLiveTrip(id);
   const savedTrip = findSavedTrip(useSavedTrips(), id);
   const reminderRecords = useReminderRecords();
-  const { saveTrip, removeTrip } = useSavedTripActions();
+  const { removeTrip } = useSavedTripActions();
+  const saveMarkedStops = useSaveMarkedStops(service, markedStops);
+  const shareTrip = useShareTrip(service, live);
   const page = useClockSelector(now =>
     getServicePage(
       { service, live, savedTrip, markedStops, reminderRecords },
@@ -49,9 +53,8 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
   useKeepAwake(page.isTripLive);
 
   const isLargeText = useIsLargeText();
-  const isCompact =
-    useWindowDimensions().height < MIN_REGULAR_HEIGHT || isLargeText;
-  const [view, setView] = useState<ServiceView>('list');
+  const isCompact = useIsShortWindow() || isLargeText;
+  const [view, setView] = useState<ListMapView>('list');
   // An index is valid for one timetable only, so a refresh closes the sheet.
   const [sheet, setSheet] = useState<{ service: Service; stopIndex: number }>();
   const openSheet = useCallback(
@@ -59,16 +62,12 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
     [service],
   );
   const { passengerStops, canSave } = page;
-  const isSaveOffered = canSave && !savedTrip && hasPassengerStop(markedStops);
-
-  function saveMarkedStops() {
-    if (saveTrip(createSavedTrip(service, markedStops))) {
-      showNotice({
-        title: 'Trip saved to Favorites',
-        description: 'Tap your stop to set a reminder.',
-      });
-    }
-  }
+  const isSaveOffered = canSave && !savedTrip;
+  const hasSaveBar =
+    isSaveOffered &&
+    hasPassengerStop(markedStops) &&
+    !isCompact &&
+    view === 'list';
 
   const headerActions = (
     <>
@@ -79,17 +78,13 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
           onPress={() => removeTrip(savedTrip)}
         />
       )}
-      {isSaveOffered && isCompact && (
-        <IconButton
-          icon="bookmark-outline"
-          label="Save as my trip"
-          onPress={saveMarkedStops}
-        />
+      {isSaveOffered && !hasSaveBar && (
+        <IconButton {...SAVE_ACTION} onPress={saveMarkedStops} />
       )}
-      <ShareTripButton
-        service={service}
-        live={live}
-        passengerStops={passengerStops}
+      <IconButton
+        icon={SHARE_ICON}
+        label="Share this trip"
+        onPress={() => shareTrip(passengerStops)}
       />
     </>
   );
@@ -119,8 +114,8 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
           onStopPress={openSheet}
         />
       )}
-      {isSaveOffered && !isCompact && view === 'list' && (
-        <SaveTripBar onPress={saveMarkedStops} />
+      {hasSaveBar && (
+        <BottomActionBar {...SAVE_ACTION} onPress={saveMarkedStops} />
       )}
       {sheet?.service === service && (
         <ServiceStopSheet

@@ -1,29 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../domain/service/tripSummary';
+import { useMaxPanelFontScale } from '../../hooks/useFontScale';
 import type { LiveTripState } from '../../hooks/useLiveTrip';
 import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { LiveStatusBanner } from '../Live/LiveStatusBanner';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { ListMapToggle, type ListMapView } from '../ui/ListMapToggle';
 import { TimeZoneNote } from '../ui/TimeZoneNote';
 import { CompactTripSummary } from './CompactTripSummary';
 import { TripSummaryCard } from './TripSummaryCard';
-
-export type ServiceView = 'list' | 'map';
 
 interface Props {
   summary: TripSummary;
   live: LiveTripState;
   isCompact: boolean;
-  view: ServiceView;
-  onSelectView(view: ServiceView): void;
+  view: ListMapView;
+  onSelectView(view: ListMapView): void;
 }
-
-const VIEWS = [
-  { value: 'list', label: 'List' },
-  { value: 'map', label: 'Map' },
-] as const;
 
 /** Everything that stays above the list and the map. */
 export function ServiceOverview({
@@ -34,20 +28,19 @@ export function ServiceOverview({
   onSelectView,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const summaryFontScale = useMaxPanelFontScale();
   const Summary = isCompact ? CompactTripSummary : TripSummaryCard;
   return (
-    <View style={styles.overview}>
-      <FontScaleLimit>
+    <FontScaleLimit>
+      <View style={styles.overview}>
         <LiveStatusBanner banner={live.banner} onRetry={live.refresh} />
-      </FontScaleLimit>
-      <Summary summary={summary} />
-      <SegmentedControl
-        segments={VIEWS}
-        selectedValue={view}
-        onSelect={onSelectView}
-      />
-      <TimeZoneNote />
-    </View>
+        <FontScaleLimit maxScale={summaryFontScale}>
+          <Summary summary={summary} />
+        </FontScaleLimit>
+        <ListMapToggle view={view} onSelect={onSelectView} />
+        <TimeZoneNote />
+      </View>
+    </FontScaleLimit>
   );
 }
 

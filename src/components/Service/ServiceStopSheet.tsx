@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import pick from 'lodash/pick';
 import { Fragment } from 'react';
 import { getItem } from '../../domain/getItem';
 import { getDisplayedTime } from '../../domain/live/callTime';
@@ -24,10 +24,10 @@ import {
 import { useClockSelector } from '../../hooks/useClockSelector';
 import { ReminderPicker } from '../SavedTrips/ReminderPicker';
 import { useSavedTripActions } from '../SavedTrips/useSavedTripActions';
-import { CardRow } from '../ui/CardRow';
 import { ModalSheet } from '../ui/ModalSheet';
-import { ThemedText } from '../ui/ThemedText';
+import { StopCallTimes } from './StopCallTimes';
 import { StopRoleOption } from './StopRoleOption';
+import { StopSheetActions } from './StopSheetActions';
 
 interface Props {
   service: Service;
@@ -51,12 +51,11 @@ export function ServiceStopSheet({
   canSave,
   onClose,
 }: Props) {
-  const navigation = useNavigation();
   const { saveTrip, removeTrip } = useSavedTripActions();
   const { instance, stops, timeZone } = service;
   const stop = getItem(stops, stopIndex);
-  const stopTimes = useClockSelector(
-    now => getTripProgress(service, live, now).stopTimes,
+  const { stopTimes, status } = useClockSelector(now =>
+    pick(getTripProgress(service, live, now), 'stopTimes', 'status'),
   );
   const savedStops = findSavedStopIndexes(instance, savedTrip);
   const roles = useClockSelector(now =>
@@ -81,14 +80,11 @@ export function ServiceStopSheet({
   }
 
   return (
-    <ModalSheet
-      title={stop.name}
-
-      onClose={onClose}
-    >
-      <ThemedText color="textSecondary">
-        {formatStopTimes(stopTimes, stopIndex, timeZone)}
-      </ThemedText>
+    <ModalSheet title={stop.name} onClose={onClose}>
+      <StopCallTimes
+        calls={formatStopTimes(stopTimes, stopIndex, timeZone)}
+        isCancelled={status === 'cancelled'}
+      />
       {roles.map(role => (
         <Fragment key={role}>
           <StopRoleOption
@@ -110,10 +106,11 @@ export function ServiceStopSheet({
           )}
         </Fragment>
       ))}
-      <CardRow
-        title="Stop details"
-        icon="bus-stop"
-        onPress={() => navigation.navigate('StopDetail', { stopId: stop.id })}
+      <StopSheetActions
+        service={service}
+        live={live}
+        stopIndex={stopIndex}
+        onShareFailure={onClose}
       />
     </ModalSheet>
   );

@@ -44,7 +44,6 @@ export function ServiceTrack({
           <VehicleGraphic
             routeId={routeId}
             isStale={vehicle.isStale}
-
             size={TIMELINE_TRACK_WIDTH + 8}
           />
         </View>

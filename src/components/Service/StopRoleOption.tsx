@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StopRole } from '../../domain/service/passengerStops';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from '../ui/cardStyles';
@@ -22,6 +23,7 @@ const OPTIONS = {
 export function StopRoleOption({ stopRole, isSelected, onPress }: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { label, icon } = OPTIONS[stopRole];
   return (
     <PressableSurface
@@ -35,10 +37,15 @@ export function StopRoleOption({ stopRole, isSelected, onPress }: Props) {
         isSelected && styles.selected,
       ]}
     >
-      <IconCircle icon={icon} />
-      <ThemedText variant="rowTitle" style={styles.label}>
-        {label}
-      </ThemedText>
+      {!isLargeText && <IconCircle icon={icon} />}
+      <View style={styles.text}>
+        <ThemedText variant="rowTitle">{label}</ThemedText>
+        {isSelected && (
+          <ThemedText variant="metadata" color="textSecondary">
+            Saved to Favorites
+          </ThemedText>
+        )}
+      </View>
       <ThemedIcon
         name={isSelected ? 'check-circle' : 'circle-outline'}
         size={22}
@@ -54,11 +61,11 @@ const createStyles = ({ colors, space }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.md,
-      paddingVertical: space.md,
+      paddingVertical: 10,
     },
     selected: {
       borderColor: colors.primary,
       backgroundColor: colors.highlight,
     },
-    label: { flex: 1 },
+    text: { flex: 1 },
   });

@@ -1,8 +1,8 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TripSummary } from '../../domain/service/tripSummary';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
 import { RouteCodeChip } from '../ui/RouteCodeChip';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -11,42 +11,38 @@ interface Props {
   isCompact?: boolean;
 }
 
-/** The route, the direction, the start time and the trip's status. */
-export function SummaryHeading({ summary, isCompact = false }: Props) {
+/** The route, the direction, the start time and the trip's status, with `children` at the trailing edge. */
+export function SummaryHeading({
+  summary,
+  isCompact = false,
+  children,
+}: PropsWithChildren<Props>) {
   const styles = useThemedStyles(createStyles);
-  const maxFontScale = isCompact ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View style={styles.heading}>
-      <RouteCodeChip route={summary.route} size="medium" />
+      <RouteCodeChip
+        route={summary.route}
+        size={isCompact ? 'small' : 'medium'}
+      />
       <View style={styles.text}>
         <ThemedText
-          variant="rowTitle"
+          variant={isCompact ? 'labelStrong' : 'rowTitle'}
           color="onSummary"
-          maxFontSizeMultiplier={maxFontScale}
           numberOfLines={isCompact ? 1 : undefined}
         >
           {summary.directionLabel}
         </ThemedText>
-        <ThemedText
-          variant="metadata"
-          color="onSummaryMuted"
-          maxFontSizeMultiplier={maxFontScale}
-        >
+        <ThemedText variant="metadata" color="onSummaryMuted">
           {summary.startText}
         </ThemedText>
       </View>
+      {children}
     </View>
   );
 }
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    heading: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.md,
-    },
-    text: { flexGrow: 1, flexShrink: 1 },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    text: { flex: 1, paddingLeft: space.xxs },
   });

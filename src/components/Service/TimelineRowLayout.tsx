@@ -27,7 +27,7 @@ export function TimelineRowLayout({
       )}
       {track}
       <View style={styles.content}>
-        {isLargeText && <View style={styles.timeLine}>{times}</View>}
+        {isLargeText && <View style={styles.inlineTimes}>{times}</View>}
         {children}
       </View>
     </View>
@@ -45,6 +45,11 @@ const createStyles = ({ space, touchTarget }: Theme) =>
     },
     largeTextRow: { gap: space.sm, paddingLeft: space.sm },
     timeColumn: { alignItems: 'flex-end', paddingVertical: 6 },
-    timeLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+    inlineTimes: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: space.sm,
+    },
     content: { flex: 1, paddingVertical: space.sm },
   });

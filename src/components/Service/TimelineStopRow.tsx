@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StopItem } from '../../domain/service/timeline';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -19,6 +20,7 @@ export const TimelineStopRow = memo(TimelineStopRowContent);
 
 function TimelineStopRowContent({ item, routeId, onPress }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { isPassed, isCancelled, isNext, mark, vehicle } = item;
   const color = isPassed || isCancelled ? 'textMuted' : 'textPrimary';
   const isHighlighted = mark !== null && !isPassed;
@@ -33,6 +35,7 @@ function TimelineStopRowContent({ item, routeId, onPress }: Props) {
       </ThemedText>
       {item.scheduledClockTime && (
         <ThemedText variant="metadata" color="textMuted">
+          {isLargeText && 'Sched. '}
           {item.scheduledClockTime}
         </ThemedText>
       )}

@@ -1,48 +1,30 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { formatSpokenSummary } from '../../domain/service/formatSummary';
 import type { TripSummary } from '../../domain/service/tripSummary';
-import { useIsLargeText } from '../../hooks/useFontScale';
-import { useStyleTransition } from '../../hooks/useStyleTransition';
-import type { Theme } from '../../theme/theme';
+import { useFontScale, useIsLargeText } from '../../hooks/useFontScale';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { UpdatedAgoText } from '../Live/UpdatedAgoText';
 import { createCardStyles } from '../ui/cardStyles';
-import { DepartureStatusBadge } from '../ui/DepartureStatusBadge';
-import { DotBadge } from '../ui/DotBadge';
 import { PressableSurface } from '../ui/PressableSurface';
-import { ThemedText } from '../ui/ThemedText';
-import { SummaryHeading } from './SummaryHeading';
+import { SummaryBadge } from './SummaryBadge';
 import { SummaryCall } from './SummaryCall';
+import { SummaryFooter } from './SummaryFooter';
+import { SummaryHeading } from './SummaryHeading';
+import { SummaryProgressBar } from './SummaryProgressBar';
 
 interface Props {
   summary: TripSummary;
   onPress?(): void;
 }
 
-const MIN_WIDE_WINDOW_WIDTH = 375;
-
-export const TripSummaryCard = memo(TripSummaryCardContent);
-
-function TripSummaryCardContent({ summary, onPress }: Props) {
+export const TripSummaryCard = memo(function TripSummaryCard({
+  summary,
+  onPress,
+}: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
-  const styles = useThemedStyles(createStyles);
-  const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < MIN_WIDE_WINDOW_WIDTH;
-  const growTransition = useStyleTransition('width');
-  const { badge, countdown, note, progressPercent, updatedAt } = summary;
-  const isBadgeInHeading =
-    !isLargeText && !isNarrow && hasShortHeading(summary);
-  const statusBadge = (
-    <View>
-      {badge.kind === 'estimate' ? (
-        <DotBadge label="Estimate" tone="neutral" />
-      ) : (
-        <DepartureStatusBadge punctuality={badge} />
-      )}
-    </View>
-  );
+  const layout = useSummaryLayout(summary);
+  const { badge, progressPercent, updatedAt } = summary;
   const Container = onPress ? PressableSurface : View;
   return (
     <Container
@@ -52,70 +34,37 @@ function TripSummaryCardContent({ summary, onPress }: Props) {
       onPress={onPress}
       style={[cardStyles.summary, styles.card]}
     >
-      <View style={styles.heading}>
-        <SummaryHeading summary={summary} />
-        {isBadgeInHeading && statusBadge}
-      </View>
-      <SummaryCall summary={summary} layout={isLargeText ? 'stacked' : 'row'}>
-        {!isBadgeInHeading && statusBadge}
-      </SummaryCall>
-      <View style={styles.track}>
-        <Animated.View
-          style={[
-            styles.fill,
-            growTransition,
-            { width: `${progressPercent}%` },
-          ]}
-        />
-      </View>
-      <View style={styles.footer}>
-        {countdown && (
-          <ThemedText variant="metadata" color="onSummaryMuted">
-            {countdown}
-          </ThemedText>
-        )}
-        {note && (
-          <ThemedText variant="metadata" color="onSummaryMuted">
-            {note}
-          </ThemedText>
-        )}
+      <SummaryHeading summary={summary}>
+        {layout === 'wide' && <SummaryBadge badge={badge} />}
+      </SummaryHeading>
+      <SummaryCall summary={summary} layout={layout} />
+      <SummaryProgressBar percent={progressPercent} />
+      <SummaryFooter summary={summary}>
         {updatedAt !== null && (
           <UpdatedAgoText observedAt={updatedAt} color="onSummaryMuted" />
         )}
-      </View>
+      </SummaryFooter>
     </Container>
   );
+});
+
+/** What a heading may measure at font scale 1 and still share its row with the badge. */
+const WIDE_LAYOUT = {
+  minWindowWidth: 375,
+  maxDirectionLength: 18,
+  maxStartLength: 26,
+};
+
+function useSummaryLayout({ directionLabel, startText }: TripSummary) {
+  const scaledWidth = useWindowDimensions().width / useFontScale();
+  if (useIsLargeText()) {
+    return 'stacked';
+  }
+  return scaledWidth >= WIDE_LAYOUT.minWindowWidth &&
+    directionLabel.length <= WIDE_LAYOUT.maxDirectionLength &&
+    startText.length <= WIDE_LAYOUT.maxStartLength
+    ? 'wide'
+    : 'narrow';
 }
 
-/** A longer heading needs the card's whole width, so the badge moves below the time. */
-function hasShortHeading({ directionLabel, startText }: TripSummary): boolean {
-  return directionLabel.length <= 18 && startText.length <= 26;
-}
-
-const PROGRESS_BAR_HEIGHT = 5;
-
-const createStyles = ({ colors, radius, space, typography }: Theme) =>
-  StyleSheet.create({
-    card: { gap: 10 },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-
-    track: {
-      height: PROGRESS_BAR_HEIGHT,
-      overflow: 'hidden',
-      borderRadius: radius.pill,
-      backgroundColor: colors.summaryTrack,
-    },
-    fill: {
-      height: PROGRESS_BAR_HEIGHT,
-      borderRadius: radius.pill,
-      backgroundColor: colors.accent,
-    },
-    footer: {
-      // Keeps the card's height when the first response adds text.
-      minHeight: typography.metadata.lineHeight,
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      columnGap: space.md,
-    },
-  });
+const styles = StyleSheet.create({ card: { gap: 10 } });

@@ -6,7 +6,6 @@ import { useTheme } from '../../theme/ThemeContext';
 interface Props {
   routeId: string;
   isStale: boolean;
-
   size: number;
 }
 

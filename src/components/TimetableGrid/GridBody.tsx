@@ -66,6 +66,11 @@ export function GridBody({
           scrollOffset={scrollOffset}
           onTripPress={onTripPress}
         />
+        {isScrollable && (
+          <View
+            style={[styles.fade, { width: viewportWidth % tripColumnWidth }]}
+          />
+        )}
       </View>
       <View aria-hidden style={styles.legend}>
         {(isScrollable ? [...LEGEND, SCROLL_HINT] : LEGEND).map(text => (
@@ -86,6 +91,15 @@ const createStyles = ({ colors, space }: Theme) =>
       left: 0,
       right: 0,
       backgroundColor: colors.surfaceMuted,
+    },
+    // Fades the partly visible column at the trailing edge.
+    fade: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      pointerEvents: 'none',
+      boxShadow: `inset -16px 0px 12px 0px ${colors.background}`,
     },
     legend: {
       flexDirection: 'row',

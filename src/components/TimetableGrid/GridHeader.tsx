@@ -67,6 +67,7 @@ export function GridHeader({ grid, scrollOffset }: Props) {
                   <ThemedText
                     variant="sectionLabel"
                     color={label === 'next' ? 'link' : 'textMuted'}
+                    style={styles.labelText}
                   >
                     {LABEL_TEXTS[label]}
                   </ThemedText>
@@ -97,5 +98,7 @@ const createStyles = ({ colors, space }: Theme) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
+    // Keeps two adjacent "RUNNING" labels apart.
+    labelText: { fontSize: 11, letterSpacing: 0.2 },
     next: { backgroundColor: colors.highlight },
   });

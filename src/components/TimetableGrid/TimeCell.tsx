@@ -49,6 +49,7 @@ export const TimeCell = memo(function TimeCell({
         <DatedTimeText
           time={cell}
           variant="time"
+          isOffsetOutside
           color={isNext ? 'link' : 'textPrimary'}
         />
       ) : (

@@ -24,7 +24,11 @@ export function RouteDirectionSkeleton({ variant }: Props) {
           <SkeletonBlock width="70%" height={12} />
         </View>
       </View>
-      <SkeletonBlock height={48} borderRadius={12} />
+      {variant === 'stops' ? (
+        <SkeletonBlock height={48} borderRadius={12} />
+      ) : (
+        <DayPickerSkeleton />
+      )}
       {times(ROW_COUNT, rowIndex => (
         <View key={rowIndex} style={styles.row}>
           {variant === 'stops' && (
@@ -43,6 +47,25 @@ export function RouteDirectionSkeleton({ variant }: Props) {
   );
 }
 
+function DayPickerSkeleton() {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <>
+      <SkeletonBlock width="40%" height={28} />
+      <View style={styles.chips}>
+        {times(7, dayIndex => (
+          <SkeletonBlock
+            key={dayIndex}
+            width="13%"
+            height={48}
+            borderRadius={12}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
     group: { gap: space.md, paddingHorizontal: space.gutter },
@@ -52,5 +75,6 @@ const createStyles = ({ space }: Theme) =>
       alignItems: 'center',
       gap: space.md,
     },
+    chips: { flexDirection: 'row', justifyContent: 'space-between' },
     text: { flex: 1, gap: space.sm },
   });

@@ -12,11 +12,23 @@ const predictions = [
   { arrival: parseFridayTime('11:05'), departure: parseFridayTime('11:15') },
 ];
 
-test.each([
-  [0, 'Leaves 10:00'],
-  [1, 'Arrives 11:05 (scheduled 11:00)\nLeaves 11:15'],
-  [2, 'Arrives 12:00'],
-])('formats stop index %d as %j', (stopIndex, text) => {
-  const stopTimes = listStopTimes(instance, predictions, 0);
-  expect(formatStopTimes(stopTimes, stopIndex, 'Europe/London')).toBe(text);
+const stopTimes = listStopTimes(instance, predictions, 0);
+
+test('has only a departure at the first stop', () => {
+  expect(formatStopTimes(stopTimes, 0, 'Europe/London')).toEqual([
+    { label: 'Leaves', clockTime: '10:00', scheduledClockTime: null },
+  ]);
+});
+
+test('has both calls at a long stop, with the scheduled time of the late one', () => {
+  expect(formatStopTimes(stopTimes, 1, 'Europe/London')).toEqual([
+    { label: 'Arrives', clockTime: '11:05', scheduledClockTime: '11:00' },
+    { label: 'Leaves', clockTime: '11:15', scheduledClockTime: null },
+  ]);
+});
+
+test('has only an arrival at the last stop', () => {
+  expect(formatStopTimes(stopTimes, 2, 'Europe/London')).toEqual([
+    { label: 'Arrives', clockTime: '12:00', scheduledClockTime: null },
+  ]);
 });

@@ -6,6 +6,7 @@ import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import { SearchField } from '../../components/ui/SearchField';
 import type { StopPairIds } from '../../domain/directCoaches/reachableStops';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import type { RootScreenProps } from '../screenParams';
@@ -15,6 +16,7 @@ export function ChooseStopScreen({
   route: { params },
 }: RootScreenProps<'ChooseStop'>) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const returnChoice = useCallback(
     (stopIds: StopPairIds) => {
@@ -34,7 +36,7 @@ export function ChooseStopScreen({
     >
       <View style={styles.search}>
         <SearchField
-          label="Search stop name or code"
+          label={isLargeText ? 'Search stops' : 'Search stop name or code'}
           value={query}
           onChangeText={setQuery}
           autoFocus={params.field === 'from'}

@@ -1,24 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { ActionButton } from '../ui/ActionButton';
+import { ActionButton } from './ActionButton';
+import type { LabeledAction } from './InlineAction';
+import type { IconName } from './ThemedIcon';
 
-interface Props {
-  onPress(): void;
+interface Props extends LabeledAction {
+  icon: IconName;
 }
 
-/** Offers the marked stops as a saved trip, below the list. */
-export function SaveTripBar({ onPress }: Props) {
+/** A screen's main action, fixed below its scrolling content. */
+export function BottomActionBar(props: Props) {
   const styles = useThemedStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.bar, { marginBottom: bottom }]}>
-      <ActionButton
-        icon="bookmark-outline"
-        label="Save as my trip"
-        onPress={onPress}
-      />
+      <FontScaleLimit>
+        <ActionButton {...props} />
+      </FontScaleLimit>
     </View>
   );
 }
@@ -27,7 +28,7 @@ const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     bar: {
       paddingHorizontal: space.gutter,
-      paddingVertical: space.sm,
+      paddingVertical: 10,
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
