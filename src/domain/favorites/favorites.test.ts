@@ -1,5 +1,10 @@
 import fc from 'fast-check';
-import { insertFavorite, moveFavorite, removeFavorite } from './favorites';
+import {
+  insertFavorite,
+  moveFavorite,
+  removeFavorite,
+  updateFavoriteNames,
+} from './favorites';
 
 const buildFavorite = stopId => ({ stopId, name: stopId, addedAt: 0 });
 const buildFavorites = letters => [...letters].map(buildFavorite);
@@ -20,6 +25,14 @@ test.each([
   expect(joinIds(moveFavorite(buildFavorites('ABC'), stopId, index))).toBe(
     expected,
   );
+});
+
+test('takes the new name of a renamed stop', () => {
+  const findStop = () => ({ name: 'Ayr' });
+
+  expect(updateFavoriteNames(buildFavorites('A'), findStop)).toMatchObject([
+    { stopId: 'A', name: 'Ayr' },
+  ]);
 });
 
 test('holds exactly the added stops, at most 30, under any sequence of operations', () => {
