@@ -1,6 +1,6 @@
 import { startTestServer } from './testServer';
 
-it('reports the time, the zone and the running trips', async () => {
+test('reports the time, the zone and the running trips', async () => {
   const server = await startTestServer();
   expect((await server.sendControl('GET', '/state')).body).toMatchObject({
     now: Date.parse('2027-01-15T10:30:00Z'),
@@ -16,7 +16,7 @@ it('reports the time, the zone and the running trips', async () => {
   });
 });
 
-it.each([
+test.each([
   ['08:59', 0],
   ['09:00', 1],
   ['12:00', 0],
@@ -26,7 +26,7 @@ it.each([
   expect(body.activeTrips).toHaveLength(count);
 });
 
-it('sets a response switch', async () => {
+test('sets a response switch', async () => {
   const server = await startTestServer();
   await server.sendControl('PATCH', '/switches', {
     stops: { errorStatus: 500 },
@@ -34,7 +34,7 @@ it('sets a response switch', async () => {
   expect((await server.fetchPath('/stops')).status).toBe(500);
 });
 
-it('merges trip switches', async () => {
+test('merges trip switches', async () => {
   const server = await startTestServer();
   await server.sendControl('PATCH', '/trips/T1', { delaySeconds: 300 });
   const { body } = await server.sendControl('PATCH', '/trips/T1', {
@@ -45,7 +45,7 @@ it('merges trip switches', async () => {
   });
 });
 
-it('adds a post at the time of the server', async () => {
+test('adds a post at the time of the server', async () => {
   const server = await startTestServer();
   await server.sendControl('POST', '/posts', { text: 'Road closed' });
   const response = await fetch(`${server.socialFeedUrl}/posts`);
@@ -54,7 +54,7 @@ it('adds a post at the time of the server', async () => {
   ]);
 });
 
-it('runs the clock on from the time that was set', async () => {
+test('runs the clock on from the time that was set', async () => {
   let baseNow = 0;
   const server = await startTestServer({ getNow: () => baseNow });
   await server.sendControl('PUT', '/clock', {
@@ -66,7 +66,7 @@ it('runs the clock on from the time that was set', async () => {
   );
 });
 
-it('resets every switch', async () => {
+test('resets every switch', async () => {
   const server = await startTestServer();
   server.setSwitches({
     departures: { errorStatus: 500 },
@@ -79,7 +79,7 @@ it('resets every switch', async () => {
   ]);
 });
 
-it.each([
+test.each([
   ['PATCH', '/switches', { stop: {} }, 'Unknown keys: stop'],
   ['PATCH', '/switches', { stops: { isSlow: true } }, 'Unknown keys: isSlow'],
   [
@@ -119,7 +119,7 @@ it.each([
   });
 });
 
-it('applies no part of an invalid change', async () => {
+test('applies no part of an invalid change', async () => {
   const server = await startTestServer();
   await server.sendControl('PATCH', '/switches', {
     stops: { errorStatus: 500 },

@@ -5,7 +5,7 @@ import { L1, N1, T1 } from '../fixtures/sampleTrips';
 import { startTestServer } from './testServer';
 
 describe('status and predictions', () => {
-  it.each([
+  test.each([
     ['09:59:59', 'scheduled'],
     ['10:00:00', 'running'],
     ['12:00:00', 'completed'],
@@ -14,13 +14,13 @@ describe('status and predictions', () => {
     expect((await server.fetchLiveTrip()).status).toBe(status);
   });
 
-  it('keeps a late trip running after its scheduled end', async () => {
+  test('keeps a late trip running after its scheduled end', async () => {
     const server = await startTestServer({ now: '2027-01-15T12:04:00Z' });
     server.setTripSwitches('T1', { delaySeconds: 300 });
     expect((await server.fetchLiveTrip()).status).toBe('running');
   });
 
-  it('shifts the predictions by a negative delay', async () => {
+  test('shifts the predictions by a negative delay', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { delaySeconds: -61 });
     expect((await server.fetchLiveTrip()).expected[1]).toEqual({
@@ -30,7 +30,7 @@ describe('status and predictions', () => {
     });
   });
 
-  it('predicts both calls at a repeated stop', async () => {
+  test('predicts both calls at a repeated stop', async () => {
     const server = await startTestServer({ feed: buildFeed({ trips: [L1] }) });
     const { expected } = await server.fetchLiveTrip('L1');
     expect(expected.map(({ stopId }) => stopId)).toEqual([
@@ -42,7 +42,7 @@ describe('status and predictions', () => {
     ]);
   });
 
-  it('sends neither predictions nor a vehicle for a cancelled trip', async () => {
+  test('sends neither predictions nor a vehicle for a cancelled trip', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { isCancelled: true });
     expect(await server.fetchLiveTrip()).toMatchObject({
@@ -52,21 +52,21 @@ describe('status and predictions', () => {
     });
   });
 
-  it('prefers the switch of a trip to the switch of all trips', async () => {
+  test('prefers the switch of a trip to the switch of all trips', async () => {
     const server = await startTestServer();
     server.setSwitches({ allTrips: { isCancelled: true } });
     server.setTripSwitches('T1', { isCancelled: false });
     expect((await server.fetchLiveTrip()).status).toBe('running');
   });
 
-  it('clears a trip switch that is set to null', async () => {
+  test('clears a trip switch that is set to null', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { status: 'completed' });
     server.setTripSwitches('T1', { status: null });
     expect((await server.fetchLiveTrip()).status).toBe('running');
   });
 
-  it('accepts a trip id with punctuation', async () => {
+  test('accepts a trip id with punctuation', async () => {
     const id = '[A]#1:2/~ %';
     const server = await startTestServer({
       feed: buildFeed({ trips: [{ ...T1, id }] }),
@@ -76,7 +76,7 @@ describe('status and predictions', () => {
 });
 
 describe('refusals', () => {
-  it('answers 404 for an untracked trip', async () => {
+  test('answers 404 for an untracked trip', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { isUntracked: true });
     expect(
@@ -84,7 +84,7 @@ describe('refusals', () => {
     ).toBe(404);
   });
 
-  it.each([
+  test.each([
     ['an unknown trip', '/trips/X/live?date=2027-01-15', 404],
     ['a weekday without the trip', '/trips/N1/live?date=2027-01-16', 404],
     ['a date after the validity period', '/trips/N1/live?date=2028-01-07', 404],
@@ -97,7 +97,7 @@ describe('refusals', () => {
 });
 
 describe('vehicle', () => {
-  it('moves in a straight line without a shape', async () => {
+  test('moves in a straight line without a shape', async () => {
     const server = await startTestServer({ now: '2027-01-15T10:30:00Z' });
     expect((await server.fetchLiveTrip()).vehicle).toEqual({
       lat: 52.05,
@@ -107,7 +107,7 @@ describe('vehicle', () => {
     });
   });
 
-  it('follows the shape', async () => {
+  test('follows the shape', async () => {
     const shape: FeedShapePoint[] = [
       [52, -1],
       [52, -0.5],
@@ -126,7 +126,7 @@ describe('vehicle', () => {
     });
   });
 
-  it('follows the return pass of a shape that doubles back', async () => {
+  test('follows the return pass of a shape that doubles back', async () => {
     const trip = buildTrip({ calls: ['A 10:00', 'B 10:20', 'A 10:40'] });
     const shape: FeedShapePoint[] = [
       [52, -1],
@@ -143,7 +143,7 @@ describe('vehicle', () => {
     });
   });
 
-  it('waits at a stop until its departure', async () => {
+  test('waits at a stop until its departure', async () => {
     const trip = buildTrip({ calls: ['A 10:00', 'B 10:20/10:35', 'C 11:00'] });
     const server = await startTestServer({
       feed: buildFeed({ trips: [trip] }),
@@ -155,7 +155,7 @@ describe('vehicle', () => {
     });
   });
 
-  it('stays where it was at an aged recordedAt', async () => {
+  test('stays where it was at an aged recordedAt', async () => {
     const server = await startTestServer({ now: '2027-01-15T10:36:00Z' });
     server.setTripSwitches('T1', { vehicleAgeSeconds: 360 });
     expect((await server.fetchLiveTrip()).vehicle).toMatchObject({
@@ -164,7 +164,7 @@ describe('vehicle', () => {
     });
   });
 
-  it('moves to vehiclePosition', async () => {
+  test('moves to vehiclePosition', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { vehiclePosition: { lat: 53, lon: -2 } });
     expect((await server.fetchLiveTrip()).vehicle).toMatchObject({
@@ -174,13 +174,37 @@ describe('vehicle', () => {
     });
   });
 
-  it('moves to vehicleProgress', async () => {
+  test('moves to vehicleProgress', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { vehicleProgress: 1 });
     expect((await server.fetchLiveTrip()).vehicle).toMatchObject({ lat: 52.2 });
   });
 
-  it('is absent from a running trip with isVehicleHidden', async () => {
+  test('starts a scheduled trip when vehicleProgress is above 0', async () => {
+    const server = await startTestServer({ now: '2027-01-15T09:50:00Z' });
+    server.setTripSwitches('T1', { vehicleProgress: 0.5 });
+    expect((await server.fetchLiveTrip()).status).toBe('running');
+  });
+
+  test.each([
+    ['09:29', null],
+    ['09:30', expect.objectContaining({ lat: 52, lon: -1 })],
+  ])(
+    'waits at the first stop for 30 minutes with isSimulated (%s)',
+    async (time, vehicle) => {
+      const server = await startTestServer({
+        now: `2027-01-15T${time}:00Z`,
+        isSimulated: true,
+      });
+      server.setTripSwitches('T1', { delaySeconds: 0 });
+      expect(await server.fetchLiveTrip()).toMatchObject({
+        status: 'scheduled',
+        vehicle,
+      });
+    },
+  );
+
+  test('is absent from a running trip with isVehicleHidden', async () => {
     const server = await startTestServer();
     server.setTripSwitches('T1', { isVehicleHidden: true });
     expect(await server.fetchLiveTrip()).toMatchObject({

@@ -3,7 +3,7 @@ import { buildTrip } from '../fixtures/buildRecords';
 import { L1 } from '../fixtures/sampleTrips';
 import { startTestServer } from './testServer';
 
-it('lists a departure in the shape of the feed', async () => {
+test('lists a departure in the shape of the feed', async () => {
   const server = await startTestServer();
   expect(await server.fetchDepartures('B')).toEqual([
     {
@@ -18,7 +18,7 @@ it('lists a departure in the shape of the feed', async () => {
   ]);
 });
 
-it.each([
+test.each([
   [{ delaySeconds: 120 }, 'on time'],
   [{ delaySeconds: 121 }, 'late'],
   [{ delaySeconds: -60 }, 'on time'],
@@ -31,17 +31,17 @@ it.each([
   expect(await server.fetchDepartures('B')).toMatchObject([{ status }]);
 });
 
-it('omits the last stop of a trip', async () => {
+test('omits the last stop of a trip', async () => {
   const server = await startTestServer();
   expect(await server.fetchDepartures('C')).toEqual([]);
 });
 
-it('omits a departure that is four hours ahead', async () => {
+test('omits a departure that is four hours ahead', async () => {
   const server = await startTestServer({ now: '2027-01-15T07:00:00Z' });
   expect(await server.fetchDepartures('B')).toEqual([]);
 });
 
-it.each([
+test.each([
   ['14:31', 1],
   ['14:33', 0],
 ])(
@@ -53,7 +53,7 @@ it.each([
   },
 );
 
-it('keeps an early departure until its scheduled time', async () => {
+test('keeps an early departure until its scheduled time', async () => {
   const server = await startTestServer({ now: '2027-01-15T11:00:00Z' });
   server.setTripSwitches('T1', { delaySeconds: -600 });
   expect(await server.fetchDepartures('B')).toMatchObject([
@@ -61,7 +61,7 @@ it('keeps an early departure until its scheduled time', async () => {
   ]);
 });
 
-it('lists both calls of a loop', async () => {
+test('lists both calls of a loop', async () => {
   const server = await startTestServer({
     feed: buildFeed({ trips: [L1] }),
     now: '2027-01-15T10:00:00Z',
@@ -72,7 +72,7 @@ it('lists both calls of a loop', async () => {
   ]);
 });
 
-it('lists a departure at 79:10 three days after its service date', async () => {
+test('lists a departure at 79:10 three days after its service date', async () => {
   const trip = buildTrip({
     daysOfWeek: [5],
     calls: ['A 20:00', 'B 79:10', 'C 80:00'],
@@ -86,14 +86,14 @@ it('lists a departure at 79:10 three days after its service date', async () => {
   ]);
 });
 
-it('follows the clock change of the time zone', async () => {
+test('follows the clock change of the time zone', async () => {
   const server = await startTestServer({ now: '2027-03-28T09:00:00Z' });
   expect(await server.fetchDepartures('B')).toMatchObject([
     { scheduled: '2027-03-28T10:00:00.000Z' },
   ]);
 });
 
-it('answers 404 for an unknown stop', async () => {
+test('answers 404 for an unknown stop', async () => {
   const server = await startTestServer();
   expect((await server.fetchPath('/stops/X/departures')).status).toBe(404);
 });

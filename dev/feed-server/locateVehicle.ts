@@ -14,7 +14,7 @@ import { getTripLegs } from './tripLegs';
 const MIN_DWELL_MS = 20 * SECOND_MS;
 const COORDINATE_PRECISION = 6;
 
-/** Returns the vehicle of a running trip, or of any trip whose switches position it. */
+/** Returns the vehicle of a boarding or running trip, or of any trip whose switches position it. */
 export function locateVehicle(
   trip: IndexedTrip,
   prediction: TripPrediction,
@@ -23,10 +23,7 @@ export function locateVehicle(
 ): FeedVehicle | null {
   const { vehiclePosition, vehicleProgress, vehicleAgeSeconds } = switches;
   const isPositioned = !isNil(vehiclePosition ?? vehicleProgress);
-  if (
-    switches.isVehicleHidden ||
-    (prediction.status !== 'running' && !isPositioned)
-  ) {
+  if (switches.isVehicleHidden || (!prediction.hasVehicle && !isPositioned)) {
     return null;
   }
   const recordedAt = now - (vehicleAgeSeconds ?? 0) * SECOND_MS;

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import isNil from 'lodash/isNil';
 import type { Instant } from '../../src/domain/time/calendar';
-import { SECOND_MS } from '../../src/domain/time/durations';
+import { MINUTE_MS, SECOND_MS } from '../../src/domain/time/durations';
 import {
   getScheduledInstant,
   type ServiceDay,
@@ -16,9 +16,13 @@ import {
 } from './simulateTrip';
 import type { TripSwitches } from './switches';
 
+/** A simulated vehicle reaches its first stop this long before the scheduled start. */
+const BOARDING_DURATION_MS = 30 * MINUTE_MS;
+
 export interface TripPrediction {
   isTracked: boolean;
   status: FeedTripStatus;
+  hasVehicle: boolean;
   /** Maps minutes of the trip's schedule to the expected instant. */
   getExpectedInstant(scheduledMinutes: number): Instant;
 }
@@ -50,19 +54,35 @@ export function predictTrip(
     getScheduledInstant(day, minutes) +
     getDelaySeconds(trip, outcome, minutes) * SECOND_MS;
 
-  let status: FeedTripStatus = 'running';
-  if (outcome.isCancelled) {
-    status = 'cancelled';
-  } else if (now < getExpectedInstant(trip.startMinutes)) {
-    status = 'scheduled';
-  } else if (now >= getExpectedInstant(trip.endMinutes)) {
-    status = 'completed';
-  }
+  const hasStarted =
+    now >= getExpectedInstant(trip.startMinutes) ||
+    Boolean(switches.vehicleProgress);
+  const hasEnded = now >= getExpectedInstant(trip.endMinutes);
+  const status = switches.status ?? getStatus(outcome, hasStarted, hasEnded);
+  const isBoarding =
+    state.isSimulated &&
+    status === 'scheduled' &&
+    timeUntilStartMs <= BOARDING_DURATION_MS;
   return {
     isTracked: !outcome.isUntracked,
-    status: switches.status ?? status,
+    status,
+    hasVehicle: status === 'running' || isBoarding,
     getExpectedInstant,
   };
+}
+
+function getStatus(
+  { isCancelled }: TripOutcome,
+  hasStarted: boolean,
+  hasEnded: boolean,
+): FeedTripStatus {
+  if (isCancelled) {
+    return 'cancelled';
+  }
+  if (!hasStarted) {
+    return 'scheduled';
+  }
+  return hasEnded ? 'completed' : 'running';
 }
 
 /** Any switch ends a simulated cancellation or loss of tracking, which would hide its effect. */

@@ -1,7 +1,7 @@
 import type { Request } from 'express';
 import { logRequest, type LoggedRequest } from './requestLog';
 
-it('drops the oldest entry above 5000 requests', () => {
+test('drops the oldest entry above 5000 requests', () => {
   const log: LoggedRequest[] = [];
   for (let index = 0; index <= 5000; index++) {
     logRequest(log, { path: `/${index}` } as Request, null);

@@ -8,7 +8,7 @@ const feed = buildFeed({
   trips: range(200).map(index => ({ ...T1, id: `T${index}` })),
 });
 
-it('mixes all five departure statuses, with most trips on time', async () => {
+test('mixes all five departure statuses, with most trips on time', async () => {
   const server = await startTestServer({ feed, isSimulated: true });
   const counts = countBy(await server.fetchDepartures('B'), 'status');
   expect(Object.keys(counts).sort()).toEqual([
@@ -21,7 +21,7 @@ it('mixes all five departure statuses, with most trips on time', async () => {
   expect(counts['on time']).toBeGreaterThan(100);
 });
 
-it('gives the same outcomes on another server at a later time', async () => {
+test('gives the same outcomes on another server at a later time', async () => {
   const first = await startTestServer({ feed, isSimulated: true });
   const second = await startTestServer({
     feed,
@@ -33,7 +33,7 @@ it('gives the same outcomes on another server at a later time', async () => {
   );
 });
 
-it('gives a live trip and its departure the same expected time', async () => {
+test('gives a live trip and its departure the same expected time', async () => {
   const server = await startTestServer({ feed, isSimulated: true });
   const departures = await server.fetchDepartures('B');
   const departure = departures.find(({ status }) => status === 'late')!;
@@ -41,7 +41,7 @@ it('gives a live trip and its departure the same expected time', async () => {
   expect(liveTrip.expected[1]?.expectedDeparture).toBe(departure.expected);
 });
 
-it('predicts no trip more than two hours before its start', async () => {
+test('predicts no trip more than two hours before its start', async () => {
   const server = await startTestServer({
     feed,
     isSimulated: true,
@@ -52,7 +52,7 @@ it('predicts no trip more than two hours before its start', async () => {
   });
 });
 
-it('lets a switch override every simulated outcome', async () => {
+test('lets a switch override every simulated outcome', async () => {
   const server = await startTestServer({ feed, isSimulated: true });
   server.setSwitches({ allTrips: { delaySeconds: 300 } });
   expect(countBy(await server.fetchDepartures('B'), 'expected')).toEqual({
@@ -60,7 +60,7 @@ it('lets a switch override every simulated outcome', async () => {
   });
 });
 
-it('runs every trip exactly on time without isSimulated', async () => {
+test('runs every trip exactly on time without isSimulated', async () => {
   const server = await startTestServer({ feed });
   expect(countBy(await server.fetchDepartures('B'), 'expected')).toEqual({
     '2027-01-15T11:00:00.000Z': 200,

@@ -17,12 +17,12 @@ const getEtag = (response: Response) => response.headers.get('ETag') ?? '';
 afterEach(() => jest.useRealTimers());
 
 describe('static collections', () => {
-  it('serves the records of the feed', async () => {
+  test('serves the records of the feed', async () => {
     const server = await startTestServer();
     expect(await server.fetchJson('/trips')).toEqual([T1]);
   });
 
-  it('answers 304 to the current ETag', async () => {
+  test('answers 304 to the current ETag', async () => {
     const server = await startTestServer();
     const etag = getEtag(await server.fetchPath('/stops'));
     const response = await server.fetchPath('/stops', {
@@ -31,7 +31,7 @@ describe('static collections', () => {
     expect(response.status).toBe(304);
   });
 
-  it('changes the ETag of the changed collection only', async () => {
+  test('changes the ETag of the changed collection only', async () => {
     const server = await startTestServer();
     const stopsEtag = getEtag(await server.fetchPath('/stops'));
     const tripsEtag = getEtag(await server.fetchPath('/trips'));
@@ -45,7 +45,7 @@ describe('static collections', () => {
     expect([stops.status, trips.status]).toEqual([304, 200]);
   });
 
-  it('compresses with gzip', async () => {
+  test('compresses with gzip', async () => {
     const server = await startTestServer({ feed: createDemoFeed(0) });
     const response = await server.fetchPath('/stops', {
       'Accept-Encoding': 'gzip',
@@ -53,7 +53,7 @@ describe('static collections', () => {
     expect(response.headers.get('Content-Encoding')).toBe('gzip');
   });
 
-  it('removes a stop from the stops, the directions and the trips', async () => {
+  test('removes a stop from the stops, the directions and the trips', async () => {
     const server = await startTestServer();
     server.setSwitches({ removedStopIds: ['B'] });
     expect(await server.fetchJson('/stops')).toMatchObject([
@@ -68,7 +68,7 @@ describe('static collections', () => {
     ]);
   });
 
-  it('keeps the live data of valid trips beside an invalid trip', async () => {
+  test('keeps the live data of valid trips beside an invalid trip', async () => {
     const invalidTrip = buildTrip({ id: 'X', calls: ['A 10', 'B 11:00'] });
     const server = await startTestServer({
       feed: buildFeed({ trips: [invalidTrip, T1] }),
@@ -76,7 +76,7 @@ describe('static collections', () => {
     expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
   });
 
-  it('keeps the live data of valid trips beside a trip without daysOfWeek', async () => {
+  test('keeps the live data of valid trips beside a trip without daysOfWeek', async () => {
     const invalidTrip = { ...T1, id: 'X', daysOfWeek: null as never };
     const server = await startTestServer({
       feed: buildFeed({ trips: [invalidTrip, T1] }),
@@ -84,7 +84,7 @@ describe('static collections', () => {
     expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
   });
 
-  it('keeps the live data of valid trips beside a null record', async () => {
+  test('keeps the live data of valid trips beside a null record', async () => {
     const feed = { ...buildFeed({ trips: [T1] }), trips: [null as never, T1] };
     const server = await startTestServer({ feed });
     expect(await server.fetchDepartures('B')).toMatchObject([{ tripId: 'T1' }]);
@@ -94,7 +94,7 @@ describe('static collections', () => {
 describe('CORS', () => {
   const Origin = 'http://127.0.0.1:5173';
 
-  it('exposes ETag and Retry-After to a loopback page', async () => {
+  test('exposes ETag and Retry-After to a loopback page', async () => {
     const server = await startTestServer();
     const { headers } = await server.fetchPath('/stops', { Origin });
     expect(headers.get('Access-Control-Allow-Origin')).toBe(Origin);
@@ -103,7 +103,7 @@ describe('CORS', () => {
     );
   });
 
-  it('allows If-None-Match in a preflight', async () => {
+  test('allows If-None-Match in a preflight', async () => {
     const server = await startTestServer();
     const { headers } = await fetch(`${server.operatorFeedUrl}/stops`, {
       method: 'OPTIONS',
@@ -112,7 +112,7 @@ describe('CORS', () => {
     expect(headers.get('Access-Control-Allow-Headers')).toBe('if-none-match');
   });
 
-  it('does not allow a page of another host', async () => {
+  test('does not allow a page of another host', async () => {
     const server = await startTestServer();
     const { headers } = await server.fetchPath('/stops', {
       Origin: 'https://example.org',
@@ -122,7 +122,7 @@ describe('CORS', () => {
 });
 
 describe('response switches', () => {
-  it('fails the selected resource only', async () => {
+  test('fails the selected resource only', async () => {
     const server = await startTestServer();
     server.setSwitches({ posts: { errorStatus: 503 } });
     const posts = await fetch(`${server.socialFeedUrl}/posts`);
@@ -130,7 +130,7 @@ describe('response switches', () => {
     expect([posts.status, stops.status]).toEqual([503, 200]);
   });
 
-  it('sends Retry-After with the error', async () => {
+  test('sends Retry-After with the error', async () => {
     const server = await startTestServer();
     server.setSwitches({
       allResources: { errorStatus: 429, retryAfterSeconds: 90 },
@@ -139,13 +139,13 @@ describe('response switches', () => {
     expect(response.headers.get('Retry-After')).toBe('90');
   });
 
-  it('replaces the body with rawBody', async () => {
+  test('replaces the body with rawBody', async () => {
     const server = await startTestServer();
     server.setSwitches({ stops: { rawBody: '[1]' } });
     expect(await server.fetchJson('/stops')).toEqual([1]);
   });
 
-  it('sends a truncated body with status 200, even to the ETag of the whole body', async () => {
+  test('sends a truncated body with status 200, even to the ETag of the whole body', async () => {
     const server = await startTestServer();
     const etag = getEtag(await server.fetchPath('/stops'));
     server.setSwitches({ stops: { isTruncated: true } });
@@ -158,7 +158,7 @@ describe('response switches', () => {
     });
   });
 
-  it('sends the captive portal with status 200', async () => {
+  test('sends the captive portal with status 200', async () => {
     const server = await startTestServer();
     server.setSwitches({ stops: { isCaptivePortal: true } });
     const response = await server.fetchPath('/stops');
@@ -166,13 +166,13 @@ describe('response switches', () => {
     expect(await response.text()).toMatch(/^<!doctype html>/);
   });
 
-  it('forces 304 on a request without an ETag', async () => {
+  test('forces 304 on a request without an ETag', async () => {
     const server = await startTestServer();
     server.setSwitches({ stops: { isNotModified: true } });
     expect((await server.fetchPath('/stops')).status).toBe(304);
   });
 
-  it('responds after latencyMs of the fake clock', async () => {
+  test('responds after latencyMs of the fake clock', async () => {
     jest.useFakeTimers({
       doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
     });
@@ -186,7 +186,7 @@ describe('response switches', () => {
     expect((await response).status).toBe(200);
   });
 
-  it('ends a hanging request on close', async () => {
+  test('ends a hanging request on close', async () => {
     const server = await startTestServer();
     server.setSwitches({ stops: { isHanging: true } });
     const error = server.fetchPath('/stops').catch(reason => reason);
@@ -195,7 +195,7 @@ describe('response switches', () => {
     expect(await error).toMatchObject({ message: 'fetch failed' });
   });
 
-  it('keeps the switches of two servers on one feed separate', async () => {
+  test('keeps the switches of two servers on one feed separate', async () => {
     const feed = buildFeed({ trips: [T1] });
     const first = await startTestServer({ feed });
     const second = await startTestServer({ feed });
@@ -204,7 +204,7 @@ describe('response switches', () => {
   });
 });
 
-it('logs a request with its query, headers and status', async () => {
+test('logs a request with its query, headers and status', async () => {
   const server = await startTestServer();
   await server.fetchPath('/trips/T1/live?date=2027-01-15&_=1', {
     Accept: 'application/json',
@@ -221,7 +221,7 @@ it('logs a request with its query, headers and status', async () => {
   ]);
 });
 
-it('logs a request to an unknown path', async () => {
+test('logs a request to an unknown path', async () => {
   const server = await startTestServer();
   await server.fetchPath('/vehicles');
   expect(server.requests).toMatchObject([{ resource: null, status: 404 }]);
