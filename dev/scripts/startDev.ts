@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { setTimeout } from 'node:timers/promises';
 import { LOOPBACK_HOST } from '../feed-server/loopback';
+import { loadWorld } from '../preview/basemap/loadWorld';
 import { assertPortIsFree } from '../preview/server/assertPortIsFree';
 import { parseDevArguments } from '../preview/server/parseDevArguments';
 import { startBackend } from '../preview/server/startBackend';
@@ -53,6 +54,8 @@ async function startDev() {
   });
   await startPreviewServer(settings, PORTS.Preview);
   startMetro();
+  // Loading blocks this process for seconds, which would delay the feed server at the first map.
+  loadWorld();
   // Metro's banner would otherwise scroll the addresses out of view.
   await waitUntilMetroIsRunning();
 
