@@ -35,14 +35,14 @@ const answers: ExpectedAnswers = {
   nearest: [nearest],
 };
 
-it('succeeds when every answer matches', () => {
+test('succeeds when every answer matches', () => {
   const { lines, isSuccessful } = checkFeed(feed, answers);
 
   expect(lines.at(-1)).toBe('4 of 4 match');
   expect(isSuccessful).toBe(true);
 });
 
-it.each<[string, Partial<ExpectedAnswers>]>([
+test.each<[string, Partial<ExpectedAnswers>]>([
   [
     'departure list',
     { departures: [{ ...departure, expectedDepartures: [] }] },
@@ -64,13 +64,13 @@ it.each<[string, Partial<ExpectedAnswers>]>([
   expect(isSuccessful).toBe(false);
 });
 
-it('prints the skipped records', () => {
+test('prints the skipped records', () => {
   const { lines } = checkFeed({ ...feed, trips: [T1, T1] }, null);
 
   expect(lines).toContain('Trips: 1 loaded, 1 skipped');
 });
 
-it('names the field and the value that make a record invalid', () => {
+test('names the field and the value that make a record invalid', () => {
   const trips = [T1, { ...T1, validTo: '31/12/2027' }];
 
   expect(listSchemaErrors({ ...feed, trips })).toEqual([
