@@ -101,6 +101,7 @@ export function ServiceContent({ service, markedStops, onBack }: Props) {
       {view === 'list' ? (
         <ServiceTimeline
           items={page.timelineItems}
+          openingIndex={page.openingIndex}
           routeId={service.instance.route.id}
           isLoading={live.isLoading}
           hint={getListHint(canSave, savedTrip !== undefined)}

@@ -1,10 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  findOpeningIndex,
-  type TimelineItem,
-} from '../../domain/service/timeline';
+import type { TimelineItem } from '../../domain/service/timeline';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -15,6 +12,7 @@ import { TimelineVehicleRow } from './TimelineVehicleRow';
 
 interface Props {
   items: TimelineItem[];
+  openingIndex: number;
   routeId: string;
   /** True while the first live request runs. */
   isLoading: boolean;
@@ -28,6 +26,7 @@ const OPENING_VIEW_POSITION = 0.3;
 
 export function ServiceTimeline({
   items,
+  openingIndex,
   routeId,
   isLoading,
   hint,
@@ -44,12 +43,12 @@ export function ServiceTimeline({
     if (isLaidOut && isScrollPending.current) {
       isScrollPending.current = isLoading;
       listRef.current?.scrollToIndex({
-        index: findOpeningIndex(items),
+        index: openingIndex,
         viewPosition: OPENING_VIEW_POSITION,
         animated: false,
       });
     }
-  }, [isLaidOut, isLoading, items]);
+  }, [isLaidOut, isLoading, openingIndex]);
 
   function renderItem({ item }: { item: TimelineItem }) {
     switch (item.kind) {

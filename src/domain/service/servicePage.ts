@@ -9,7 +9,11 @@ import type { Instant } from '../time/calendar';
 import type { PassengerStops } from './passengerStops';
 import type { Service } from './service';
 import type { StopMarks } from './stopRow';
-import { listTimelineItems, type TimelineItem } from './timeline';
+import {
+  findOpeningIndex,
+  listTimelineItems,
+  type TimelineItem,
+} from './timeline';
 import type { TripPosition } from './tripPosition';
 import {
   getTripProgress,
@@ -40,6 +44,8 @@ export interface MapProgress {
 export interface ServicePage {
   summary: TripSummary;
   timelineItems: TimelineItem[];
+  /** The index in `timelineItems` at which the list opens. */
+  openingIndex: number;
   mapProgress: MapProgress;
   passengerStops: PassengerStops;
   isTripLive: boolean;
@@ -68,9 +74,13 @@ export function getServicePage(
     progress.stopTimes,
     marks.stops.alighting ?? service.stops.length - 1,
   );
+  const timelineItems = listTimelineItems(service, progress, marks, now);
+  // Only a saved trip advances by an estimate.
+  const minStopIndex = savedTrip ? Math.ceil(progress.estimatedPosition) : 0;
   return {
     summary: getServiceSummary(service, progress, savedTrip, now),
-    timelineItems: listTimelineItems(service, progress, marks, now),
+    timelineItems,
+    openingIndex: findOpeningIndex(timelineItems, minStopIndex),
     mapProgress: {
       vehicle,
       vehiclePosition: progress.vehiclePosition,

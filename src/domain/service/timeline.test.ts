@@ -125,3 +125,10 @@ test("opens at the passenger's stop without a vehicle", () => {
     findOpeningIndex(listItems(buildService(L1), NO_LIVE_DATA, stops)),
   ).toBe(3);
 });
+
+test('opens at the estimated stop once that is past the boarding stop', () => {
+  const stops = { boarding: 1, alighting: 4 };
+  expect(
+    findOpeningIndex(listItems(buildService(L1), NO_LIVE_DATA, stops), 3),
+  ).toBe(3);
+});

@@ -91,8 +91,7 @@ export function listTimelineItems(
     previousDate = date;
 
     const content = getStopRowContent(service, progress, marks, stopIndex, now);
-    items.push({
-      ...content,
+    const trackFields = {
       kind: 'stop',
       key: `stop ${getItem(service.instance.pattern.sequences, stopIndex)}`,
       stopIndex,
@@ -104,7 +103,9 @@ export function listTimelineItems(
         content.spokenLabel,
         isVehicleAtStop && vehicle.label,
       ),
-    });
+    } as const;
+    // Without a JIT, a spread of `content` is the slowest step of this loop.
+    items.push(Object.assign(content, trackFields));
   });
   return items;
 }
@@ -124,11 +125,20 @@ function getTimelineVehicle(
     : { label: 'Coach is here', isStale: false };
 }
 
-/** Returns the index of the item at which the list opens: the coach, else the passenger's stop. */
-export function findOpeningIndex(items: TimelineItem[]): number {
+/**
+ * Returns the index of the item at which the list opens: the coach, else the
+ * passenger's first stop, but then no stop before `minStopIndex`.
+ */
+export function findOpeningIndex(
+  items: TimelineItem[],
+  minStopIndex = 0,
+): number {
   const vehicleIndex = items.findIndex(
     item => item.kind === 'vehicle' || (item.kind === 'stop' && item.vehicle),
   );
   const markIndex = items.findIndex(item => item.kind === 'stop' && item.mark);
-  return Math.max(0, vehicleIndex === -1 ? markIndex : vehicleIndex);
+  const minIndex = items.findIndex(
+    item => item.kind === 'stop' && item.stopIndex === minStopIndex,
+  );
+  return vehicleIndex === -1 ? Math.max(minIndex, markIndex) : vehicleIndex;
 }
