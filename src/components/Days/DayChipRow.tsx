@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Fits "Wed" at font scale 1. */
-const CHIP_TEXT_WIDTH = 38;
+const CHIP_TEXT_WIDTH = 34;
 
 /** One row of chips. Where they do not fit, it scrolls through the gutters and centers the selected chip. */
 export function DayChipRow({ dates, selectedDate, today, onSelect }: Props) {

@@ -14,19 +14,31 @@ interface Props {
   detail: string;
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
+/** Labels that are longer than this take the smaller type. */
+const LONG_LABEL_LENGTH = 28;
+
 /** Its text grows only as far as a bar's, so that it leaves room for the content below. */
 export function DirectionHeading({ routeDirection, detail }: Props) {
   const styles = useThemedStyles(createStyles);
   const { route, direction } = routeDirection;
   const { title, isItinerary } = splitRouteName(route);
   // An itinerary would repeat the destination, or contradict it in the other direction.
-  const subtitle = joinMetadata(!isItinerary && title, detail);
+  const subtitle = joinMetadata(
+    !isItinerary && title,
+    detail.replaceAll(' ', NO_BREAK_SPACE),
+  );
+  const isLongLabel = direction.label.length > LONG_LABEL_LENGTH;
   return (
     <View style={styles.heading}>
       <RouteCodeChip route={route} size="large" />
       <FontScaleLimit>
         <View style={styles.text}>
-          <ThemedText role="heading" variant="subtitle">
+          <ThemedText
+            role="heading"
+            variant={isLongLabel ? 'rowTitleStrong' : 'subtitle'}
+          >
             {direction.label}
           </ThemedText>
           <ThemedText variant="metadataName" color="textMuted">

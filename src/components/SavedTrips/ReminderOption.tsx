@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { useIsLargeText } from '../../hooks/useFontScale';
+import { useFontScale } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -13,6 +13,9 @@ interface Props {
   onPress(): void;
 }
 
+/** Fits "30 min" at font scale 1. */
+const MIN_OPTION_WIDTH = 52;
+
 export function ReminderOption({
   label,
   spokenLabel,
@@ -21,7 +24,7 @@ export function ReminderOption({
   onPress,
 }: Props) {
   const styles = useThemedStyles(createStyles);
-  const isLargeText = useIsLargeText();
+  const flexBasis = MIN_OPTION_WIDTH * useFontScale();
   return (
     <PressableSurface
       role="radio"
@@ -29,11 +32,7 @@ export function ReminderOption({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.option,
-        isLargeText && styles.wide,
-        isSelected && styles.selected,
-      ]}
+      style={[styles.option, { flexBasis }, isSelected && styles.selected]}
     >
       <ThemedText
         variant="label"
@@ -49,7 +48,6 @@ const createStyles = ({ colors, radius, space, touchTarget }: Theme) =>
   StyleSheet.create({
     option: {
       flexGrow: 1,
-      flexBasis: touchTarget,
       minHeight: touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
@@ -59,6 +57,5 @@ const createStyles = ({ colors, radius, space, touchTarget }: Theme) =>
       borderRadius: radius.control,
       backgroundColor: colors.surface,
     },
-    wide: { flexBasis: '30%' },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   });

@@ -64,7 +64,7 @@ export function SavedTripItem({ trip, isEditing }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    item: { gap: space.sm },
+    item: { gap: 6, paddingBottom: 6 },
     reminder: {
       flexDirection: 'row',
       alignItems: 'center',

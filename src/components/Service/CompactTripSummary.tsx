@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSpokenSummary } from '../../domain/service/formatSummary';
 import type { TripSummary } from '../../domain/service/tripSummary';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from '../ui/cardStyles';
@@ -22,6 +24,8 @@ interface Props {
 export function CompactTripSummary({ summary }: Props) {
   const cardStyles = useThemedStyles(createCardStyles);
   const styles = useThemedStyles(createStyles);
+  const isTextEnlarged = useFontScale() > 1;
+  const isShortWindow = useIsShortWindow();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
@@ -31,11 +35,17 @@ export function CompactTripSummary({ summary }: Props) {
         onPress={() => setIsExpanded(true)}
         style={[cardStyles.summary, styles.card]}
       >
-        <SummaryHeading summary={summary} isCompact>
+        <SummaryHeading summary={summary} isStacked={isTextEnlarged} isCompact>
           <ThemedIcon name="arrow-expand" size={16} color="onSummaryMuted" />
         </SummaryHeading>
-        <SummaryCall summary={summary} layout="compact" />
-        <SummaryProgressBar percent={summary.progressPercent} />
+        <SummaryCall
+          summary={summary}
+          layout={isTextEnlarged ? 'stacked' : 'narrow'}
+          isCompact
+        />
+        {!(isTextEnlarged && isShortWindow) && (
+          <SummaryProgressBar percent={summary.progressPercent} />
+        )}
         <SummaryFooter summary={summary} />
       </PressableSurface>
       {isExpanded && (
@@ -49,5 +59,5 @@ export function CompactTripSummary({ summary }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    card: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: 10 },
+    card: { gap: 5, paddingHorizontal: space.md, paddingVertical: 10 },
   });

@@ -9,17 +9,17 @@ import { SummaryBadge } from './SummaryBadge';
 interface Props {
   summary: TripSummary;
   /** `wide` leaves the badge to the heading. `stacked` gives the name a line of its own. */
-  layout: 'wide' | 'narrow' | 'compact' | 'stacked';
+  layout: 'wide' | 'narrow' | 'stacked';
+  isCompact?: boolean;
 }
 
 /** Names that are longer than this take the smaller type, to fit in two lines. */
 const LONG_NAME_LENGTH = 24;
 
 /** The stop that the summary counts down to, with its time. */
-export function SummaryCall({ summary, layout }: Props) {
+export function SummaryCall({ summary, layout, isCompact = false }: Props) {
   const styles = useThemedStyles(createStyles);
   const { targetLabel, targetName, relativeDay, clockTime, badge } = summary;
-  const isCompact = layout === 'compact';
   const hasSmallName =
     isCompact || layout === 'stacked' || targetName.length > LONG_NAME_LENGTH;
   const label = (
@@ -31,7 +31,7 @@ export function SummaryCall({ summary, layout }: Props) {
     <ThemedText
       variant={hasSmallName ? 'rowTitleStrong' : 'subtitle'}
       color="onSummary"
-      numberOfLines={isCompact ? 2 : undefined}
+      numberOfLines={isCompact ? 3 : undefined}
     >
       {targetName}
     </ThemedText>
@@ -58,9 +58,8 @@ export function SummaryCall({ summary, layout }: Props) {
         </View>
       );
     case 'narrow':
-    case 'compact':
       return (
-        <View>
+        <View style={styles.rows}>
           <View style={[styles.row, styles.wrapping]}>
             {label}
             <SummaryBadge badge={badge} />
@@ -88,6 +87,7 @@ export function SummaryCall({ summary, layout }: Props) {
 const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+    rows: { gap: space.xxs },
     wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
     stop: { flex: 1 },
     cancelled: {

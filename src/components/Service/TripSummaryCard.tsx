@@ -34,7 +34,7 @@ export const TripSummaryCard = memo(function TripSummaryCard({
       onPress={onPress}
       style={[cardStyles.summary, styles.card]}
     >
-      <SummaryHeading summary={summary}>
+      <SummaryHeading summary={summary} isStacked={layout === 'stacked'}>
         {layout === 'wide' && <SummaryBadge badge={badge} />}
       </SummaryHeading>
       <SummaryCall summary={summary} layout={layout} />

@@ -1,9 +1,11 @@
+import clamp from 'lodash/clamp';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GridRow } from '../../domain/timetableGrid/timetableGrid';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { ThemedText } from '../ui/ThemedText';
 import { MIN_ROW_HEIGHT, ROW_PADDING, type RowLayout } from './useRowLayouts';
 
@@ -14,14 +16,23 @@ interface Props {
   onRowLayout(rowKey: string, height: number): void;
 }
 
+/** Fits a word such as "Wolverhampton" at font scale 1. Names stop growing before such a word would break. */
+const MIN_COLUMN_WIDTH = 120;
+
 /** Hidden from screen readers, since each time cell names its stop. */
 export function StopColumn({ rowLayouts, width, onRowLayout }: Props) {
   const styles = useThemedStyles(createStyles);
+  const maxNameScale = clamp(width / MIN_COLUMN_WIDTH, 1, MAX_FONT_SCALE);
   const paddingTop = rowLayouts[0]?.top;
   return (
     <View aria-hidden style={[styles.column, { width, paddingTop }]}>
       {rowLayouts.map(({ row }) => (
-        <StopCell key={row.key} row={row} onRowLayout={onRowLayout} />
+        <StopCell
+          key={row.key}
+          row={row}
+          maxNameScale={maxNameScale}
+          onRowLayout={onRowLayout}
+        />
       ))}
     </View>
   );
@@ -29,11 +40,16 @@ export function StopColumn({ rowLayouts, width, onRowLayout }: Props) {
 
 interface StopCellProps extends Pick<Props, 'onRowLayout'> {
   row: GridRow;
+  maxNameScale: number;
 }
 
 const KIND_LABELS = { arrival: 'arr', departure: 'dep' };
 
-const StopCell = memo(function StopCell({ row, onRowLayout }: StopCellProps) {
+const StopCell = memo(function StopCell({
+  row,
+  maxNameScale,
+  onRowLayout,
+}: StopCellProps) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   return (
@@ -43,7 +59,11 @@ const StopCell = memo(function StopCell({ row, onRowLayout }: StopCellProps) {
       style={[styles.cell, !isLargeText && styles.inlineCell]}
     >
       {row.kind !== 'departure' && (
-        <ThemedText variant="label" style={styles.name}>
+        <ThemedText
+          variant="label"
+          maxFontSizeMultiplier={maxNameScale}
+          style={styles.name}
+        >
           {row.stop.name}
         </ThemedText>
       )}
