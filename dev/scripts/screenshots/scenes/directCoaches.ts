@@ -1,4 +1,5 @@
 import type { Scene } from '../scene';
+import { suspendTimeouts } from '../suspendTimeouts';
 
 const EDINBURGH_TO_PERTH = 'direct-coaches?fromStopId=EDB&toStopId=PER';
 
@@ -21,6 +22,22 @@ export const scenes: Scene[] = [
       preview.server.setTripSwitches('12-0-0950', { delaySeconds: 300 });
       preview.server.setTripSwitches('10-0-1100', { isCancelled: true });
       await preview.open(EDINBURGH_TO_PERTH);
+    },
+  },
+  {
+    name: 'direct-coaches-sunday',
+    async arrange({ preview, page }) {
+      await preview.open(EDINBURGH_TO_PERTH);
+      await page.getByRole('tab', { name: /^Sunday/ }).click();
+    },
+  },
+  {
+    name: 'direct-coaches-loading',
+    async arrange({ preview, page }) {
+      await suspendTimeouts(page);
+      preview.server.setSwitches({ trips: { isHanging: true } });
+      await preview.open('direct-coaches');
+      await page.getByLabel('Loading direct coaches').waitFor();
     },
   },
   {

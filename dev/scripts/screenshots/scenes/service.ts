@@ -1,43 +1,36 @@
-import type { Page } from '@playwright/test';
 import type { PreviewPage } from '../../../../e2e/support/PreviewPage';
-import type { TripSwitches } from '../../../feed-server/switches';
+import { MINUTE_MS } from '../../../../src/domain/time/durations';
 import type { Scene } from '../scene';
+import {
+  chooseReminder,
+  openStopSheet,
+  openTrip,
+  saveTrip,
+  TRIP_PATH,
+} from '../serviceActions';
+import { suspendTimeouts } from '../suspendTimeouts';
 
-const TRIP_ID = '10-0-0900';
-const TRIP_PATH = `trips/${TRIP_ID}/2027-01-15`;
-const MARKED_TRIP_PATH = `${TRIP_PATH}?fromSequence=1&toSequence=6`;
-const MINUTE_MS = 60_000;
-
-async function openTrip(
-  preview: PreviewPage,
-  switches: TripSwitches = {},
-  path = TRIP_PATH,
-) {
-  preview.server.setTripSwitches(TRIP_ID, { delaySeconds: 300, ...switches });
-  await preview.open(path);
-  await preview.page.getByRole('tab', { name: 'List' }).waitFor();
-}
+const BETWEEN_STOPS = '2027-01-15T09:47:00Z';
 
 async function showMap(preview: PreviewPage) {
   await preview.page.getByRole('tab', { name: 'Map' }).click();
   await preview.getMarker('Coach').waitFor();
 }
 
-async function saveTrip(preview: PreviewPage) {
-  await openTrip(preview, {}, MARKED_TRIP_PATH);
-  await preview.page.getByRole('button', { name: 'Save as my trip' }).click();
-  await preview.page.getByRole('button', { name: 'Dismiss' }).click();
-}
-
-async function chooseReminder(page: Page) {
-  await page.getByRole('button', { name: /^Perth Broxden, scheduled/ }).click();
-  await page.getByRole('radio', { name: '10 minutes before' }).click();
-}
-
 export const scenes: Scene[] = [
-  { name: 'service-list', arrange: ({ preview }) => openTrip(preview) },
+  {
+    name: 'service-list',
+    now: BETWEEN_STOPS,
+    arrange: ({ preview }) => openTrip(preview),
+  },
+  {
+    name: 'service-at-stop',
+    now: '2027-01-15T10:28:00Z',
+    arrange: ({ preview }) => openTrip(preview),
+  },
   {
     name: 'service-map',
+    now: BETWEEN_STOPS,
     async arrange({ preview }) {
       await openTrip(preview);
       await showMap(preview);
@@ -87,6 +80,7 @@ export const scenes: Scene[] = [
   {
     name: 'service-loading',
     async arrange({ preview, page }) {
+      await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open(TRIP_PATH);
       await page.getByLabel('Loading the trip').waitFor();
@@ -110,7 +104,7 @@ export const scenes: Scene[] = [
     async arrange({ preview, page }) {
       await saveTrip(preview);
       await chooseReminder(page);
-      await page.getByText('Reminder set for').waitFor();
+      await page.getByText('Reminder set for').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -119,25 +113,23 @@ export const scenes: Scene[] = [
     async arrange({ preview, page }) {
       await saveTrip(preview);
       await chooseReminder(page);
-      await page.getByText('Reminder not set').waitFor();
+      await page.getByText('Reminder not set.').scrollIntoViewIfNeeded();
     },
   },
   {
-    name: 'saved-trip-live',
+    name: 'service-stop-sheet',
     async arrange({ preview, page }) {
-      await saveTrip(preview);
-      await chooseReminder(page);
-      await preview.openLink('favorites');
-      await page.getByText('My trip', { exact: true }).waitFor();
+      await openTrip(preview);
+      await openStopSheet(page, 'Kinross Park & Ride');
+      await page.getByRole('button', { name: 'Close' }).click({ trial: true });
     },
   },
   {
-    name: 'saved-trip-estimate',
+    name: 'service-saved-trip-offline',
     async arrange({ preview, page }) {
       await saveTrip(preview);
       await preview.updatePhone({ isOnline: false });
-      await preview.openLink('favorites');
-      await page.getByText('My trip', { exact: true }).waitFor();
+      await page.getByText('Offline – scheduled times').waitFor();
     },
   },
 ];
