@@ -32,14 +32,18 @@ export function getBounds(points: readonly Coordinates[]): Bounds | null {
   if (points.length === 0) {
     return null;
   }
-  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  let south = 90;
+  let west = 180;
+  let north = -90;
+  let east = -180;
+  // Runs for every point of a shape, where `Math.min` calls cost more than comparisons.
   for (const { lat, lon } of points) {
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.west = Math.min(bounds.west, lon);
-    bounds.north = Math.max(bounds.north, lat);
-    bounds.east = Math.max(bounds.east, lon);
+    south = lat < south ? lat : south;
+    west = lon < west ? lon : west;
+    north = lat > north ? lat : north;
+    east = lon > east ? lon : east;
   }
-  return bounds;
+  return { south, west, north, east };
 }
 
 /** Returns the square that extends `radiusMeters` from `center` on each side. */

@@ -1,7 +1,6 @@
 import {
   getBounds,
   getBoundsAround,
-  getDistanceMeters,
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
   type Bounds,
@@ -39,7 +38,7 @@ export interface Projection {
 export function createPolyline(points: Coordinates[]): Polyline {
   let totalMeters = 0;
   const cumulativeMeters = points.map((point, index) => {
-    totalMeters += getDistanceMeters(points[index - 1] ?? point, point);
+    totalMeters += getPlanarMeters(points[index - 1] ?? point, point);
     return totalMeters;
   });
   const chunks: SegmentChunk[] = [];
@@ -54,6 +53,14 @@ export function createPolyline(points: Coordinates[]): Polyline {
   return { points, cumulativeMeters, chunks };
 }
 
+/** Cheaper than the haversine formula, and as good for the length of one segment. */
+function getPlanarMeters(from: Coordinates, to: Coordinates): number {
+  const lonScale = Math.cos(((from.lat + to.lat) / 2) * RADIANS_PER_DEGREE);
+  const deltaX = (to.lon - from.lon) * lonScale;
+  const deltaY = to.lat - from.lat;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY) * METERS_PER_DEGREE;
+}
+
 /**
  * Returns one projection for each time that `line` passes `target` within
  * `maxOffsetMeters` (each local minimum of the distance), in line order.
@@ -66,18 +73,18 @@ export function listPasses(
   const { south, west, north, east } = getBoundsAround(target, maxOffsetMeters);
   const lonScale = Math.cos(target.lat * RADIANS_PER_DEGREE);
   const projections: Projection[] = [];
-  for (const { startIndex, endIndex, bounds } of line.chunks) {
-    if (
+  const nearChunks = line.chunks.filter(
+    ({ bounds }) =>
       bounds.south <= north &&
       bounds.north >= south &&
       bounds.west <= east &&
-      bounds.east >= west
-    ) {
-      for (let index = startIndex; index < endIndex; index++) {
-        const projection = projectOntoSegment(line, index, target, lonScale);
-        if (projection.offsetMeters <= maxOffsetMeters) {
-          projections.push(projection);
-        }
+      bounds.east >= west,
+  );
+  for (const { startIndex, endIndex } of nearChunks) {
+    for (let index = startIndex; index < endIndex; index++) {
+      const projection = projectOntoSegment(line, index, target, lonScale);
+      if (projection.offsetMeters <= maxOffsetMeters) {
+        projections.push(projection);
       }
     }
   }

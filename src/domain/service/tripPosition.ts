@@ -47,16 +47,30 @@ export function findPositionOnPath(
   vehicle: Coordinates,
   positionByTime: TripPosition,
 ): TripPosition | null {
-  const passes = listPasses(path.line, vehicle, getOffRouteMeters(path));
-  const minOffsetMeters = Math.min(...passes.map(pass => pass.offsetMeters));
-  // Roads leave a straight leg by kilometers, so the tolerance grows with the offset.
-  const maxOffsetMeters = 2 * minOffsetMeters + PASS_TOLERANCE_METERS;
+  const passes = listVehiclePasses(path, vehicle);
+  const maxOffsetMeters = getMaxOffsetMeters(
+    Math.min(...passes.map(pass => pass.offsetMeters)),
+  );
   const positions = passes
     .filter(pass => pass.offsetMeters <= maxOffsetMeters)
     .map(pass => getPositionAtMeters(path, getMetersAlong(path.line, pass)));
   return (
     minBy(positions, position => Math.abs(position - positionByTime)) ?? null
   );
+}
+
+/** Roads leave a straight leg by kilometers, so the tolerance grows with the nearest pass's offset. */
+function getMaxOffsetMeters(minOffsetMeters: number): number {
+  return 2 * minOffsetMeters + PASS_TOLERANCE_METERS;
+}
+
+/** Searches widely only for a vehicle that is off the line, since that visits most segments. */
+function listVehiclePasses(path: TripPath, vehicle: Coordinates) {
+  const radiusMeters = getMaxOffsetMeters(PASS_TOLERANCE_METERS);
+  const passes = listPasses(path.line, vehicle, radiusMeters);
+  return passes.some(pass => pass.offsetMeters <= PASS_TOLERANCE_METERS)
+    ? passes
+    : listPasses(path.line, vehicle, getOffRouteMeters(path));
 }
 
 /** A road can be as far from a straight leg as the leg is long. */
