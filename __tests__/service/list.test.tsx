@@ -1,15 +1,16 @@
 import { screen, within } from '@testing-library/react-native';
+import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
-import { N1 } from '../../dev/fixtures/sampleTrips';
+import { L1, N1, T1 } from '../../dev/fixtures/sampleTrips';
 import {
   countMountedComponents,
   trackRenders,
 } from '../../dev/testing/trackRenders';
+import { getButton } from '../../dev/testing/screenQueries';
+import { MINUTE_MS } from '../../src/domain/time/durations';
 import {
   buildHourlyTrip,
-  getButton,
   getStopRow,
-  MINUTE_MS,
   openService,
   POLL_MS,
   refreshTimetable,
@@ -35,6 +36,38 @@ test('shows the coach between the last passed stop and the next stop', async () 
   expect(
     screen.getByLabelText('Coach is here, between A and B'),
   ).toBeOnTheScreen();
+});
+
+test('follows the vehicle where the route doubles back', async () => {
+  const stops = [
+    { id: 'A', lat: 52, lon: -1 },
+    { id: 'B', lat: 53, lon: -1 },
+    { id: 'C', lat: 52, lon: -0.9 },
+  ];
+  await openService({
+    feed: buildFeed({ trips: [T1], stops }),
+    now: '2027-01-15T11:30:00Z',
+    switches: { vehiclePosition: { lat: 52.5, lon: -0.95 } },
+  });
+  expect(
+    screen.getByLabelText('Coach is here, between B and C'),
+  ).toBeOnTheScreen();
+});
+
+test('gives each visit of a loop its own row and prediction', async () => {
+  await openService({
+    trips: [L1],
+    path: 'trips/L1/2027-01-15',
+    now: '2027-01-15T09:50:00Z',
+  });
+  const rows = screen.getAllByRole('button', { name: /^[A-D], scheduled/ });
+  expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
+    'A, scheduled 10:00, expected 10:00, on time',
+    'B, scheduled 10:20, expected 10:20, on time',
+    'C, scheduled 10:40, expected 10:40, on time',
+    'B, scheduled 11:00, expected 11:00, on time',
+    'D, scheduled 11:20, expected 11:20, on time',
+  ]);
 });
 
 test('greys a passed stop', async () => {
@@ -83,7 +116,9 @@ test("opens a stop's details from its sheet", async () => {
 test('with large text, opens the full summary from the compact one', async () => {
   const app = await openService({ phone: { fontScale: 2 } });
   await app.press(getButton(/^Coach R1, To C/));
-  expect(screen.getByText('in 30 min · 2 stops to go')).toBeOnTheScreen();
+  expect(screen.getByRole('summary')).toHaveTextContent(
+    /in 30 min · 2 stops to go/,
+  );
 });
 
 test("shares the destination's expected time and the link", async () => {

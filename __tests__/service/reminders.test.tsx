@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
+import { buildTrip } from '../../dev/fixtures/buildRecords';
+import { countRequests } from '../../dev/testing/countRequests';
 import type { RenderedApp } from '../../dev/testing/renderApp';
 import type { ScheduledNotification } from '../../src/contexts/platformAdapters';
+import { getButton } from '../../dev/testing/screenQueries';
+import { MINUTE_MS } from '../../src/domain/time/durations';
 import {
   chooseStop,
-  getButton,
   getStopRow,
-  MINUTE_MS,
   openService,
   POLL_MS,
+  refreshTimetable,
   TRIP_PATH,
 } from './serviceScreen';
 
@@ -78,14 +81,74 @@ test('a press on the notification opens the trip', async () => {
   expect(getStopRow('B')).toHaveAccessibleName(/Your stop/);
 });
 
+test('keeps the earlier time of an early coach offline and after a restart', async () => {
+  const app = await setReminder({ switches: { delaySeconds: -300 } });
+  await app.updatePhone({ isOnline: false });
+  await app.restartApp();
+  expect(listPendingTimes(app)).toEqual(['10:45:00']);
+});
+
+test('follows a timetable change', async () => {
+  const app = await setReminder({ now: '2027-01-14T08:00:00Z' });
+  await refreshTimetable(app, [
+    buildTrip({ calls: ['A 09:30', 'X 10:00', 'B 10:30', 'C 11:30'] }),
+  ]);
+  expect(listPendingTimes(app)).toEqual(['10:20:00']);
+});
+
+describe('polls the trip', () => {
+  test.each([
+    ['09:40', 'not at all', 0],
+    ['10:30', 'every 30 s', 4],
+    ['10:51', 'not at all', 0],
+  ])('on another screen at %s %s', async (time, _, requestCount) => {
+    const app = await setReminder({ now: '2027-01-15T09:00:00Z' });
+    await app.openLink('stops');
+    await app.skipTime(Date.parse(`2027-01-15T${time}Z`) - Date.now());
+    await app.advanceTime(POLL_MS, POLL_MS);
+    const earlierCount = countRequests(app, 'liveTrip');
+    await app.advanceTime(2 * MINUTE_MS, POLL_MS);
+    expect(countRequests(app, 'liveTrip') - earlierCount).toBe(requestCount);
+  });
+
+  test('with the requests of an open Service page, and no others', async () => {
+    const app = await setReminder();
+    const earlierCount = countRequests(app, 'liveTrip');
+    await app.advanceTime(2 * MINUTE_MS, POLL_MS);
+    expect(countRequests(app, 'liveTrip') - earlierCount).toBe(8);
+  });
+});
+
 describe('for a late coach', () => {
   test('follows the delay in the foreground, on any screen', async () => {
-    const app = await setReminder();
+    const app = await setReminder({ now: '2027-01-15T10:47:00Z' });
     await app.openLink('stops');
     app.server.setTripSwitches('T1', LATE);
-    await app.advanceTime(POLL_MS);
-    expect(listPendingTimes(app)).toEqual(['11:10:00']);
+    await app.advanceTime(24 * MINUTE_MS, POLL_MS);
+    expect(formatTriggers(app.phone.notifications.listDelivered())).toEqual([
+      '11:10:00',
+    ]);
   });
+
+  test('shows the time that follows the delay', async () => {
+    await setReminder({ switches: LATE });
+    expect(screen.getByText('Reminder set for 11:10')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['10:30:00', '10:50:00'],
+    ['10:55:00', '10:57:00'],
+  ])(
+    'when the process ends in the foreground at %s, is due at %s',
+    async (time, triggerTime) => {
+      const app = await setReminder({
+        switches: LATE,
+        now: `2027-01-15T${time}Z`,
+      });
+      await screen.unmountAsync();
+      expect(listPendingTimes(app)).toEqual([triggerTime]);
+    },
+  );
 
   test.each([
     ['in the background', { isForeground: false }],
@@ -93,14 +156,14 @@ describe('for a late coach', () => {
   ])('returns to the scheduled time %s', async (_, phoneState) => {
     const app = await setReminder({ switches: LATE });
     await app.updatePhone(phoneState);
-    expect(listPendingTimes(app)).toEqual(['10:50:00']);
+    expect(screen.getByText('Reminder set for 10:50')).toBeOnTheScreen();
   });
 
   test('returns to the scheduled time when live data is over 5 minutes old', async () => {
     const app = await setReminder({ switches: LATE });
     app.server.setSwitches({ liveTrip: { errorStatus: 500 } });
     await passMinutes(app, 6);
-    expect(listPendingTimes(app)).toEqual(['10:50:00']);
+    expect(screen.getByText('Reminder set for 10:50')).toBeOnTheScreen();
   });
 
   test('is sent at once on leaving the foreground after the scheduled reminder time', async () => {
@@ -110,6 +173,14 @@ describe('for a late coach', () => {
     });
     await app.updatePhone({ isForeground: false });
     expect(listPendingTimes(app)).toEqual(['10:55:02']);
+  });
+
+  test('explains the delay when it is sent early', async () => {
+    const app = await setReminder({ switches: LATE });
+    await app.updatePhone({ isForeground: false });
+    expect(app.phone.notifications.listPending()[0]?.body).toBe(
+      'Coach R1 is scheduled to reach B at 11:00 London time. It was running 20 min late, but may catch up.',
+    );
   });
 
   test('is not sent again when the app returns and follows the delay', async () => {
@@ -136,6 +207,17 @@ describe('is removed', () => {
     const app = await setReminder();
     await app.press(getButton('Remove my trip'));
     expect(listPendingTimes(app)).toEqual([]);
+  });
+
+  test('when the permission is revoked', async () => {
+    const app = await setReminder();
+    await app.updatePhone({ isForeground: false });
+    await app.updatePhone({
+      notificationPermission: 'exactAlarmsDenied',
+      isForeground: true,
+    });
+    expect(listPendingTimes(app)).toEqual([]);
+    expect(screen.queryByText(/^Reminder set/)).toBeNull();
   });
 
   test('when the trip is cancelled', async () => {

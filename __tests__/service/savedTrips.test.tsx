@@ -5,11 +5,11 @@ import { buildSavedTrip } from '../../dev/fixtures/buildService';
 import { N1, T1 } from '../../dev/fixtures/sampleTrips';
 import { createPersistentValue } from '../../src/persistence/persistentValue';
 import { savedTripsDefinition } from '../../src/persistence/savedTripsDefinition';
+import { getButton } from '../../dev/testing/screenQueries';
+import { MINUTE_MS } from '../../src/domain/time/durations';
 import {
   chooseStop,
-  getButton,
   getStopRow,
-  MINUTE_MS,
   openService,
   POLL_MS,
   refreshTimetable,
@@ -91,6 +91,28 @@ describe('on the Service page', () => {
     });
     await chooseStop(app, 'B', 'I board here');
     expect(screen.getByText('Saved trips limit reached')).toBeOnTheScreen();
+  });
+
+  test('does not offer a destination that would clear the trip at once', async () => {
+    const app = await openService({
+      trips: [buildTrip({ calls: ['A 10:00', 'B 11:00', 'C 20:00'] })],
+      now: '2027-01-15T14:30:00Z',
+    });
+    await app.press(getStopRow('B'));
+    expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('I board here');
+  });
+
+  test.each([
+    ['of a newer version', '{"version":2,"data":[]}', 'savedTrips'],
+    ['that is corrupt', '{"version":1,"data":[{', 'savedTrips.corrupt.0'],
+  ])('saving a trip preserves a stored value %s', async (_, text, key) => {
+    const app = await openService({
+      prepare: ({ phone }) =>
+        phone.storage.stores.userData.set('savedTrips', text),
+    });
+    await chooseStop(app, 'B', 'I board here');
+    expect(app.phone.storage.stores.userData.getString(key)).toBe(text);
   });
 
   test('reports a failed write', async () => {

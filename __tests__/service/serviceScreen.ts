@@ -10,9 +10,10 @@ import {
   type RenderAppOptions,
   type RenderedApp,
 } from '../../dev/testing/renderApp';
+import { getButton, getTab } from '../../dev/testing/screenQueries';
+import { HOUR_MS } from '../../src/domain/time/durations';
 
 export const POLL_MS = 15_000;
-export const MINUTE_MS = 60_000;
 export const TRIP_PATH = 'trips/T1/2027-01-15';
 
 interface Options extends Partial<RenderAppOptions> {
@@ -46,16 +47,12 @@ export function buildHourlyTrip(stopCount: number): FeedTrip {
   });
 }
 
-export function getButton(name: string | RegExp) {
-  return screen.getByRole('button', { name });
-}
-
 export function getStopRow(name: string) {
   return getButton(new RegExp(`^${name}, scheduled`));
 }
 
 export function showMap(app: RenderedApp) {
-  return app.press(screen.getByRole('tab', { name: 'Map' }));
+  return app.press(getTab('Map'));
 }
 
 /** Leaves the stop's sheet open. */
@@ -68,14 +65,10 @@ export async function chooseStop(
   await app.press(screen.getByRole('checkbox', { name: option }));
 }
 
-export function countLiveRequests(app: RenderedApp) {
-  return app.requests.filter(({ url }) => url.includes('/live')).length;
-}
-
 /** Replaces the server's trips and refreshes the timetable, as the first foreground after 24 hours does. */
 export async function refreshTimetable(app: RenderedApp, trips: FeedTrip[]) {
   app.server.setFeed(buildFeed({ trips }));
   await app.updatePhone({ isForeground: false });
-  await app.skipTime(25 * 60 * MINUTE_MS);
+  await app.skipTime(25 * HOUR_MS);
   await app.updatePhone({ isForeground: true });
 }

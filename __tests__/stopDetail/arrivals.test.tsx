@@ -3,6 +3,7 @@ import times from 'lodash/times';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { buildTrip } from '../../dev/fixtures/buildRecords';
 import { T1 } from '../../dev/fixtures/sampleTrips';
+import { countRequests } from '../../dev/testing/countRequests';
 import { renderApp, type RenderAppOptions } from '../../dev/testing/renderApp';
 
 const getRow = () => screen.getByRole('button', { name: /^Route R1 from A/ });
@@ -42,15 +43,27 @@ test('keeps an untracked coach after its scheduled time', async () => {
   ).toBeOnTheScreen();
 });
 
+test('keeps a coach whose expected time has passed while its vehicle is short of the stop', async () => {
+  const app = await openArrivals({
+    path: 'stops/B',
+    now: '2027-01-15T11:05:00Z',
+    prepare: ({ server }) =>
+      server.setTripSwitches('T1', { vehicleProgress: 0.4 }),
+  });
+  app.server.setTripSwitches('T1', { delaySeconds: 900 });
+
+  await app.advanceTime(30_000, 30_000);
+
+  expect(within(getRow()).getByText('Late · 15 min')).toBeOnTheScreen();
+});
+
 test('stops requesting a coach that has arrived', async () => {
   const app = await openArrivals({ now: '2027-01-15T12:30:00Z' });
 
   await app.advanceTime(60_000, 30_000);
 
   expect(screen.getByText('No arrivals in the next 3 hours')).toBeOnTheScreen();
-  expect(
-    app.server.requests.filter(({ resource }) => resource === 'liveTrip'),
-  ).toHaveLength(1);
+  expect(countRequests(app, 'liveTrip')).toBe(1);
 });
 
 test('requests 12 live trips at a stop with 40 arrivals', async () => {
@@ -60,9 +73,7 @@ test('requests 12 live trips at a stop with 40 arrivals', async () => {
 
   const app = await openArrivals({ feed: buildFeed({ trips }) });
 
-  expect(
-    app.server.requests.filter(({ resource }) => resource === 'liveTrip'),
-  ).toHaveLength(12);
+  expect(countRequests(app, 'liveTrip')).toBe(12);
 });
 
 test('keeps a live trip when the feed then serves an older one', async () => {

@@ -95,6 +95,16 @@ test('keeps a late coach listed past its scheduled time after an offline restart
   ).toBeOnTheScreen();
 });
 
+test('dates the last known delay at the last poll before the app left the foreground', async () => {
+  const app = await openStop({ delaySeconds: 300 });
+  await app.advanceTime(4 * POLL_MS, POLL_MS);
+  await app.updatePhone({ isForeground: false, isOnline: false });
+
+  await app.restartApp({ path: 'stops/B' });
+
+  expect(screen.getByText('Last known: 5 min late at 10:32')).toBeOnTheScreen();
+});
+
 test('shows a cancellation that only the Service page received', async () => {
   const app = await openStop({});
   await app.press(screen.getByText('11:00'));

@@ -20,7 +20,9 @@ export function createServerApp(
     .use(
       // Without `allowedHeaders`, cors allows any requested header, If-None-Match included.
       cors({
-        origin: LOOPBACK_ORIGIN,
+        // A callback, so that a phone's requests, which have no Origin, get no CORS headers.
+        origin: (origin, callback) =>
+          callback(null, LOOPBACK_ORIGIN.test(origin ?? '')),
         exposedHeaders: ['ETag', 'Retry-After'],
         maxAge: PREFLIGHT_MAX_AGE_SECONDS,
       }),

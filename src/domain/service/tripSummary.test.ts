@@ -70,7 +70,7 @@ describe('a trip that is not saved', () => {
   test('counts down to the first departure before the start', () => {
     expect(getSummary(NO_LIVE_DATA, '09:50')).toMatchObject({
       targetLabel: 'Leaves from',
-      countdown: 'in 10 min · 2 stops to go',
+      countdown: 'in 10 min',
     });
   });
 

@@ -42,6 +42,7 @@ export interface TripSummary {
   /** "in 44 min · 3 stops to go" */
   countdown: string | null;
   note: string | null;
+  /** Null without a current response, and once polling has ended. */
   updatedAt: Instant | null;
 }
 
@@ -99,7 +100,7 @@ export function getTripSummary(
       ? formatTargetCountdown(target, time, progress.isEstimate, now)
       : null,
     note: note ?? (hasCountdown ? null : formatTripLength(service)),
-    updatedAt: progress.updatedAt,
+    updatedAt: isFinalStatus(status) ? null : progress.updatedAt,
   };
 }
 
@@ -152,6 +153,8 @@ function formatTargetCountdown(
     kind === 'current'
       ? `leaves ${formatTimeUntil(time, now, 'now')}`
       : formatTimeUntil(time, now),
-    stopCount > 0 && `${formatCount(stopCount, 'stop')} ${suffix}`,
+    stopCount > 0 &&
+      kind !== 'first' &&
+      `${formatCount(stopCount, 'stop')} ${suffix}`,
   );
 }
