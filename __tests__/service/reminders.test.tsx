@@ -88,6 +88,39 @@ test('keeps the earlier time of an early coach offline and after a restart', asy
   expect(listPendingTimes(app)).toEqual(['10:45:00']);
 });
 
+describe('for a coach that is on time now and expected 15 minutes early at C', () => {
+  async function setReminderAtC() {
+    const rawBody = JSON.stringify({
+      tripId: 'T1',
+      serviceDate: '2027-01-15',
+      status: 'running',
+      expected: [
+        { stopId: 'B', expectedArrival: '2027-01-15T11:00Z' },
+        { stopId: 'C', expectedArrival: '2027-01-15T11:45Z' },
+      ],
+      fetchedAt: '2027-01-15T10:30Z',
+    });
+    const app = await openService({
+      prepare: ({ server }) => server.setSwitches({ liveTrip: { rawBody } }),
+    });
+    await chooseStop(app, 'C', 'I get off here');
+    await app.press(getLeadOption(10));
+    return app;
+  }
+
+  test('uses the earlier time over an hour ahead', async () => {
+    const app = await setReminderAtC();
+    expect(listPendingTimes(app)).toEqual(['11:35:00']);
+  });
+
+  test('keeps the earlier time after an offline restart', async () => {
+    const app = await setReminderAtC();
+    await app.updatePhone({ isOnline: false });
+    await app.restartApp();
+    expect(listPendingTimes(app)).toEqual(['11:35:00']);
+  });
+});
+
 test('follows a timetable change', async () => {
   const app = await setReminder({ now: '2027-01-14T08:00:00Z' });
   await refreshTimetable(app, [

@@ -6,6 +6,7 @@ import {
   planReminders,
   type PlannedReminder,
 } from '../domain/savedTrips/reminderPlan';
+import { hasReminder } from '../domain/savedTrips/reminderStatus';
 import type { SavedTrip } from '../domain/savedTrips/savedTrip';
 import { getTripInstanceKey } from '../domain/timetable/tripInstance';
 import { useIsForeground, useIsOnline } from './useDeviceState';
@@ -28,36 +29,42 @@ export function usePlannedReminders(
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const { permission } = useNotificationPermission();
-  const trips = permission === 'granted' ? savedTrips : [];
+  const trips = permission === 'granted' ? savedTrips.filter(hasReminder) : [];
   const now = clock.getNow();
 
   const polledTrips = trips.filter(trip =>
     needsLiveTimes(trip, id => isReminderSent(records[id], now), now),
   );
+  useLiveQueries(slowLiveTripResource, useTripIds(polledTrips), isForeground);
+  // Requests nothing. A screen can load a trip long before it is polled here.
   const { responses } = useLiveQueries(
     slowLiveTripResource,
-    useStableValue(
-      polledTrips.map(({ tripId, serviceDate }) => ({ tripId, serviceDate })),
-    ),
-    isForeground,
+    useTripIds(trips),
+    false,
   );
 
   return useStableValue(
-    trips.flatMap(trip => {
-      const response = responses[polledTrips.indexOf(trip)];
+    trips.flatMap((trip, index) => {
+      const response = responses[index];
       const live = {
         response,
         isCurrent: isResponseCurrent(response, now, isOnline),
         lastKnown: lastKnownTrips[getTripInstanceKey(trip)],
       };
-      const { timeZone } = configuration;
       return planReminders(trip, {
         timetable,
-        timeZone,
+        timeZone: configuration.timeZone,
         live,
+        records,
         isForeground,
         now,
       });
     }),
+  );
+}
+
+function useTripIds(trips: SavedTrip[]) {
+  return useStableValue(
+    trips.map(({ tripId, serviceDate }) => ({ tripId, serviceDate })),
   );
 }

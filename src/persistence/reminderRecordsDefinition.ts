@@ -6,6 +6,7 @@ import type { PersistentValueDefinition } from './persistentValue';
 const recordSchema = object({
   triggerAt: number().required(),
   postponedTo: number(),
+  earlyDelayMs: number(),
   body: string().required(),
 }).required();
 

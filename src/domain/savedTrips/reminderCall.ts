@@ -17,15 +17,20 @@ export interface ReminderCall extends EstimatedCall {
   isRemoved: boolean;
 }
 
-/** Uses the last response even when it is not current: an early prediction stays the safer time. */
+/**
+ * Uses the last response even when it is not current, else `earlyDelayMs` from a
+ * previous launch: an early prediction stays the safer time.
+ */
 export function getReminderCall(
   trip: SavedTrip,
   role: StopRole,
   { name, scheduled }: SavedStop,
   { timetable, live }: { timetable: Timetable | null; live: TripLiveData },
+  earlyDelayMs: number | undefined,
 ): ReminderCall {
   const labels = { role, routeCode: trip.routeCode, stopName: name };
-  const delayMs = live.lastKnown?.delay?.delayMs ?? 0;
+  const lastKnownDelayMs = live.lastKnown?.delay?.delayMs ?? 0;
+  const delayMs = Math.min(lastKnownDelayMs, earlyDelayMs ?? Infinity);
   const instance = timetable && findTripInstance(timetable, trip);
   const stopIndex = instance
     ? findSavedStopIndexes(instance, trip)[role]

@@ -15,7 +15,7 @@ const RECORD_RETENTION_MS = 2 * DAY_MS;
 /** A notification that the phone accepted. It counts as sent once `triggerAt` has passed. */
 export type ReminderRecord = Pick<
   PlannedReminder,
-  'triggerAt' | 'postponedTo' | 'body'
+  'triggerAt' | 'postponedTo' | 'earlyDelayMs' | 'body'
 >;
 
 /** Indexed by reminder id. */
@@ -31,7 +31,7 @@ export interface ReminderChanges {
 export function createReminderRecord(
   reminder: PlannedReminder,
 ): ReminderRecord {
-  return pick(reminder, 'triggerAt', 'postponedTo', 'body');
+  return pick(reminder, 'triggerAt', 'postponedTo', 'earlyDelayMs', 'body');
 }
 
 export function isReminderSent(

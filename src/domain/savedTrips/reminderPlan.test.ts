@@ -33,6 +33,7 @@ function planReminder(context: Partial<ReminderContext>, savedTrip = trip) {
     timetable,
     timeZone: 'Europe/London',
     live: NO_LIVE_DATA,
+    records: {},
     isForeground: true,
     now: parseFridayTime('10:30'),
     ...context,

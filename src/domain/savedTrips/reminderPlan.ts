@@ -8,6 +8,7 @@ import { floorToMinute } from '../time/floorToMinute';
 import type { Timetable } from '../timetable/model';
 import { getTripInstanceKey } from '../timetable/tripInstance';
 import { getReminderCall, type ReminderCall } from './reminderCall';
+import type { ReminderRecords } from './reminderChanges';
 import { formatReminderBody, REMINDER_TITLES } from './reminderText';
 import type { Reminder, SavedTrip } from './savedTrip';
 
@@ -27,6 +28,8 @@ export interface PlannedReminder {
   triggerAt: Instant;
   /** Set while the app intends to postpone `triggerAt` to this time, following a delay. */
   postponedTo?: Instant;
+  /** The negative delay of a coach that is expected early at the stop. */
+  earlyDelayMs?: number;
   url: string;
 }
 
@@ -34,6 +37,7 @@ export interface ReminderContext {
   timetable: Timetable | null;
   timeZone: string;
   live: TripLiveData;
+  records: ReminderRecords;
   isForeground: boolean;
   now: Instant;
 }
@@ -51,7 +55,7 @@ export function planReminders(
   trip: SavedTrip,
   context: ReminderContext,
 ): PlannedReminder[] {
-  const { live, now } = context;
+  const { live, records, now } = context;
   if (isFinalStatus(getTripStatus(live.response?.data, live.lastKnown))) {
     return [];
   }
@@ -60,14 +64,23 @@ export function planReminders(
     if (!stop?.reminder) {
       return [];
     }
-    const call = getReminderCall(trip, role, stop, context);
+    const id = getReminderId(trip, role, stop.reminder);
+    const call = getReminderCall(
+      trip,
+      role,
+      stop,
+      context,
+      records[id]?.earlyDelayMs,
+    );
     if (now > Math.max(call.scheduled, call.estimated) + OVERDUE_LIMIT_MS) {
       return [];
     }
+    const delayMs = floorToMinute(call.estimated) - call.scheduled;
     return {
-      id: getReminderId(trip, role, stop.reminder),
+      id,
       title: REMINDER_TITLES[role],
       url: createTripUrl(trip),
+      ...(delayMs < 0 && { earlyDelayMs: delayMs }),
       ...planDelivery(call, stop.reminder.leadMinutes * MINUTE_MS, context),
     };
   });
