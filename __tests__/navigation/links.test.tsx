@@ -70,6 +70,8 @@ test.each([
   ['stops/Z', 'Stop not found'],
   ['routes/R9/0', 'Route not found'],
   ['routes/R1/x/timetable', 'Route not found'],
+  ['routes/R1/0/timetable?date=9999-12-31', 'Page not found'],
+  ['routes/R1/0/timetable?date=0000-01-01', 'Page not found'],
   ['trips/T9/2027-01-15', 'Trip not found'],
   ['trips/T1/2027-02-30', 'Trip not found'],
 ])('%s shows "%s" with a way back', async (path, title) => {

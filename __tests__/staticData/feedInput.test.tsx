@@ -92,3 +92,19 @@ it.each([
 
   expect(screen.getByText('1 record with errors')).toBeOnTheScreen();
 });
+
+it('keeps the cached posts when a response exceeds 2 MB', async () => {
+  const post = {
+    id: 'p1',
+    text: 'Road closed',
+    createdAt: '2027-01-15T09:00:00Z',
+    url: null,
+  };
+  const app = await openStopA({ feed: { ...OLD_FEED, posts: [post] } });
+  app.server.setSwitches({ posts: { rawBody: '[]'.padEnd(2_000_001) } });
+
+  await app.restartApp({ path: 'news' });
+
+  expect(getButton('Retry')).toBeOnTheScreen();
+  expect(screen.getByText('Road closed')).toBeOnTheScreen();
+});

@@ -142,6 +142,10 @@ describe('skipped records', () => {
       'weekday 0': { daysOfWeek: [0] },
       'a malformed date': { validTo: '31/12/2027' },
       'validTo before validFrom': { validTo: '2026-12-31' },
+      'validFrom in the year 9999': {
+        validFrom: '9999-12-31',
+        validTo: '9999-12-31',
+      },
       'one stop time': { stopTimes: T1.stopTimes.slice(0, 1) },
       'decreasing times': buildTrip({
         id: 'T2',

@@ -1,3 +1,4 @@
+import { MAX_SUPPORTED_DATE } from '../time/calendar';
 import type { StopPattern } from '../timetable/model';
 import { convertStopTimes } from './convertStopTimes';
 import type { FeedRecords, StopsById } from './model';
@@ -30,10 +31,10 @@ export function* groupTrips(
     const hasDirection = routesById
       .get(routeId)
       ?.directions.some(direction => direction?.id === directionId);
+    const hasValidPeriod =
+      validFrom <= validTo && validFrom <= MAX_SUPPORTED_DATE;
     const stopTimes =
-      hasDirection &&
-      validFrom <= validTo &&
-      convertStopTimes(record, stopsById);
+      hasDirection && hasValidPeriod && convertStopTimes(record, stopsById);
     if (!stopTimes) {
       return;
     }

@@ -11,6 +11,17 @@ export function isIsoDate(text: string): boolean {
   return moment.utc(text, 'YYYY-MM-DD', true).isValid();
 }
 
+// Date arithmetic must stay within four-digit years, or dates no longer sort.
+const MIN_SUPPORTED_DATE = '1970-01-01';
+export const MAX_SUPPORTED_DATE = '2999-12-31';
+
+/** True for an ISO date that a screen can show and count days from. */
+export function isSupportedDate(text: string): boolean {
+  return (
+    isIsoDate(text) && text >= MIN_SUPPORTED_DATE && text <= MAX_SUPPORTED_DATE
+  );
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
   return getUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }

@@ -1,5 +1,5 @@
 import { getItem } from '../getItem';
-import { isIsoDate, type Instant, type IsoDate } from '../time/calendar';
+import { isSupportedDate, type Instant, type IsoDate } from '../time/calendar';
 import {
   getScheduledInstant,
   getServiceDay,
@@ -31,7 +31,7 @@ export function findTripInstance(
   { tripId, serviceDate }: TripInstanceId,
 ): TripInstance | undefined {
   const scheduledTrip = timetable.findTrip(tripId);
-  if (!scheduledTrip || !isIsoDate(serviceDate)) {
+  if (!scheduledTrip || !isSupportedDate(serviceDate)) {
     return undefined;
   }
   const serviceDay = getServiceDay(serviceDate, timetable.timeZone);

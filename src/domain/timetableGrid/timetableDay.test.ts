@@ -47,6 +47,12 @@ test('offers the service date of a trip that a clock change moves to the selecte
   });
 });
 
+test('offers a date for a trip that is valid from the year 1 to 9999', () => {
+  const trips = [{ ...N1, validFrom: '0001-01-01', validTo: '9999-12-31' }];
+
+  expect(getDay({ trips }, '2027-01-17').nextDate).toBe('2027-01-22');
+});
+
 test('offers no date after the last trip of the route', () => {
   const trips = [
     { ...N1, validTo: '2027-01-21' },

@@ -3,7 +3,7 @@ import { RouteDirectionLayout } from '../../components/Routes/RouteDirectionLayo
 import { RouteDirectionSkeleton } from '../../components/skeletons/RouteDirectionSkeleton';
 import { RouteTimetable } from '../../components/TimetableGrid/RouteTimetable';
 import { NotFoundState } from '../../components/ui/NotFoundState';
-import { isIsoDate } from '../../domain/time/calendar';
+import { isSupportedDate } from '../../domain/time/calendar';
 import {
   getTripInstanceId,
   type TripInstance,
@@ -31,7 +31,7 @@ export function TimetableScreen({
       onSwap={directionId => navigation.setParams({ directionId })}
     >
       {routeDirection =>
-        isIsoDate(selectedDate) ? (
+        isSupportedDate(selectedDate) ? (
           <RouteTimetable
             routeDirection={routeDirection}
             date={selectedDate}
