@@ -51,30 +51,30 @@ const getTrips = (etag: string | null = null) =>
   client.getCollection('/trips', { etag });
 
 describe('request', () => {
-  it('appends the path to a base URL that has a path', async () => {
+  test('appends the path to a base URL that has a path', async () => {
     expect((await startRequest(getTrips())).url).toBe(
       'https://feed.example/v1/trips',
     );
   });
 
-  it('sends no cookies', async () => {
+  test('sends no cookies', async () => {
     expect((await startRequest(getPosts())).withCredentials).toBe(false);
   });
 
-  it('uses a new URL for each live request', async () => {
+  test('uses a new URL for each live request', async () => {
     const first = await startRequest(getPosts());
     const second = await startRequest(getPosts());
 
     expect(second.url).not.toBe(first.url);
   });
 
-  it('sends the ETag as If-None-Match', async () => {
+  test('sends the ETag as If-None-Match', async () => {
     const { headers } = await startRequest(getTrips('"v1"'));
 
     expect(headers['if-none-match']).toBe('"v1"');
   });
 
-  it("ends with the caller's signal", async () => {
+  test("ends with the caller's signal", async () => {
     const controller = new AbortController();
     const { outcome } = await startRequest(getPosts(controller.signal));
 
@@ -86,11 +86,11 @@ describe('request', () => {
 });
 
 describe('response', () => {
-  it('ignores a byte order mark', async () => {
+  test('ignores a byte order mark', async () => {
     expect(await respondWith(getPosts(), { body: '\uFEFF[1]' })).toEqual([1]);
   });
 
-  it.each(['<!doctype html>', '[{"id":', ''])(
+  test.each(['<!doctype html>', '[{"id":', ''])(
     'rejects the body %j',
     async body => {
       expect(await respondWith(getPosts(), { body })).toMatchObject({
@@ -99,7 +99,7 @@ describe('response', () => {
     },
   );
 
-  it('returns the body and the ETag of a collection', async () => {
+  test('returns the body and the ETag of a collection', async () => {
     const response = { body: '[]', headers: { ETag: '"v2"' } };
 
     expect(await respondWith(getTrips('"v1"'), response)).toEqual({
@@ -108,14 +108,14 @@ describe('response', () => {
     });
   });
 
-  it('returns no body for status 304', async () => {
+  test('returns no body for status 304', async () => {
     expect(await respondWith(getTrips('"v1"'), { status: 304 })).toEqual({
       body: null,
       etag: '"v1"',
     });
   });
 
-  it.each([
+  test.each([
     ['120', 120_000],
     ['Fri, 15 Jan 2027 10:01:00 GMT', 60_000],
     ['Fri, 15 Jan 2027 09:00:00 GMT', 0],
@@ -130,7 +130,7 @@ describe('response', () => {
     });
   });
 
-  it('reports a connection that breaks during the body', async () => {
+  test('reports a connection that breaks during the body', async () => {
     const request = await startRequest(getTrips());
 
     request.sendHeaders(200);
@@ -142,7 +142,7 @@ describe('response', () => {
 });
 
 describe('timeout', () => {
-  it('ends a live request after 10 s even while data arrives', async () => {
+  test('ends a live request after 10 s even while data arrives', async () => {
     const request = await startRequest(getPosts());
     request.sendHeaders(200);
     await jest.advanceTimersByTimeAsync(9_999);
@@ -154,7 +154,7 @@ describe('timeout', () => {
     expect(await request.outcome).toMatchObject({ kind: 'timeout' });
   });
 
-  it('lets a static download continue while data arrives', async () => {
+  test('lets a static download continue while data arrives', async () => {
     const request = await startRequest(getTrips());
 
     request.sendHeaders(200);
@@ -167,7 +167,7 @@ describe('timeout', () => {
     expect(await request.outcome).toEqual({ body: '[1]', etag: null });
   });
 
-  it('ends a static download after 10 s without data', async () => {
+  test('ends a static download after 10 s without data', async () => {
     const request = await startRequest(getTrips());
     request.sendHeaders(200);
     request.sendChunk('[');
@@ -177,7 +177,7 @@ describe('timeout', () => {
     expect(await request.outcome).toMatchObject({ kind: 'timeout' });
   });
 
-  it('leaves no timer after a response', async () => {
+  test('leaves no timer after a response', async () => {
     jest.clearAllTimers();
 
     await respondWith(getTrips(), { body: '[]' });
@@ -187,7 +187,7 @@ describe('timeout', () => {
 });
 
 describe('size limit', () => {
-  it('refuses a declared length over 100 MB at the first chunk', async () => {
+  test('refuses a declared length over 100 MB at the first chunk', async () => {
     const request = await startRequest(getTrips());
 
     request.sendHeaders(200);
@@ -199,7 +199,7 @@ describe('size limit', () => {
     });
   });
 
-  it('aborts a live response of unknown length that passes 2 MB', async () => {
+  test('aborts a live response of unknown length that passes 2 MB', async () => {
     const request = await startRequest(getPosts());
 
     request.sendHeaders(200);
@@ -212,7 +212,7 @@ describe('size limit', () => {
     });
   });
 
-  it('accepts a live response of exactly 2 MB', async () => {
+  test('accepts a live response of exactly 2 MB', async () => {
     const body = '[]'.padEnd(2_000_000);
 
     expect(await respondWith(getPosts(), { body })).toEqual([]);

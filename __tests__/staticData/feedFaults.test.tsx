@@ -17,7 +17,7 @@ const createTripsResponse = (trips: unknown) => ({
   trips: { rawBody: JSON.stringify(trips) },
 });
 
-it.each<[string, Partial<Switches>]>([
+test.each<[string, Partial<Switches>]>([
   ['one collection returns 500', { routes: { errorStatus: 500 } }],
   ['one collection returns 429', { stops: { errorStatus: 429 } }],
   ['one collection hangs', { routes: { isHanging: true } }],
@@ -56,7 +56,7 @@ it.each<[string, Partial<Switches>]>([
   },
 );
 
-it('refreshes a stale timetable when the network returns', async () => {
+test('refreshes a stale timetable when the network returns', async () => {
   const app = await openStopA();
   app.server.setFeed(NEW_FEED);
   await app.updatePhone({ isOnline: false });

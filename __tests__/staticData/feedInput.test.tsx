@@ -10,7 +10,7 @@ const toResponse = (records: unknown) => ({
   rawBody: `\uFEFF${JSON.stringify(records)}`,
 });
 
-it('shows loosely formatted input as clean input', async () => {
+test('shows loosely formatted input as clean input', async () => {
   const stops = [
     { id: 1, name: 'A', lat: '52', lon: '-1', constructor: 'Unknown' },
     { id: 2, name: 'B', lat: '53', lon: '-1' },
@@ -36,7 +36,7 @@ it('shows loosely formatted input as clean input', async () => {
   expect(getButton(/^B, arrives 11:00/)).toBeOnTheScreen();
 });
 
-it.each(['__proto__', 'constructor'])(
+test.each(['__proto__', 'constructor'])(
   'follows a coach whose stop, route and trip have the id %s',
   async id => {
     const trip = buildTrip({
@@ -55,7 +55,7 @@ it.each(['__proto__', 'constructor'])(
   },
 );
 
-it('lists a long name, an empty name and a stop outside stopIds on a route', async () => {
+test('lists a long name, an empty name and a stop outside stopIds on a route', async () => {
   const longName = 'Llanfair'.repeat(40);
   const feed = buildFeed({
     trips: [T1],
@@ -73,7 +73,7 @@ it('lists a long name, an empty name and a stop outside stopIds on a route', asy
   }
 });
 
-it.each([
+test.each([
   ['is invalid', { id: 'T2' }],
   ['has a duplicate id', { ...T1, daysOfWeek: [1] }],
   ['has an unknown route', { ...T1, id: 'T2', routeId: 'R9' }],
@@ -93,7 +93,7 @@ it.each([
   expect(screen.getByText('1 record with errors')).toBeOnTheScreen();
 });
 
-it('keeps the cached posts when a response exceeds 2 MB', async () => {
+test('keeps the cached posts when a response exceeds 2 MB', async () => {
   const post = {
     id: 'p1',
     text: 'Road closed',

@@ -14,7 +14,7 @@ const LOAD_ERROR = "Couldn't load the timetable";
 const openWithFault = (trips: ResponseSwitches) =>
   openStopA({ prepare: ({ server }) => server.setSwitches({ trips }) });
 
-it('shows progress while the timetable downloads', async () => {
+test('shows progress while the timetable downloads', async () => {
   await openWithFault({ isHanging: true });
 
   expect(
@@ -22,14 +22,14 @@ it('shows progress while the timetable downloads', async () => {
   ).toBeOnTheScreen();
 });
 
-it('explains a launch without a network and offers Retry', async () => {
+test('explains a launch without a network and offers Retry', async () => {
   await openStopA({ phone: { isOnline: false } });
 
   expect(screen.getByText('Connect to get the timetable')).toBeOnTheScreen();
   expect(getButton('Retry')).toBeOnTheScreen();
 });
 
-it('answers a Retry without a network', async () => {
+test('answers a Retry without a network', async () => {
   const app = await openStopA({ phone: { isOnline: false } });
 
   await app.press(getButton('Retry'));
@@ -37,7 +37,7 @@ it('answers a Retry without a network', async () => {
   expect(screen.getByText("You're still offline")).toBeOnTheScreen();
 });
 
-it('loads the timetable when the network returns', async () => {
+test('loads the timetable when the network returns', async () => {
   const app = await openStopA({ phone: { isOnline: false } });
 
   await app.updatePhone({ isOnline: true });
@@ -45,7 +45,7 @@ it('loads the timetable when the network returns', async () => {
   expect(getDepartureTime()).toBe('10:00');
 });
 
-it.each<[string, ResponseSwitches]>([
+test.each<[string, ResponseSwitches]>([
   ['status 500', { errorStatus: 500 }],
   ['an unrequested 304', { isNotModified: true }],
   ['truncated JSON', { isTruncated: true }],
@@ -56,7 +56,7 @@ it.each<[string, ResponseSwitches]>([
   expect(screen.getByText(LOAD_ERROR)).toBeOnTheScreen();
 });
 
-it('fails after 10 s without a response', async () => {
+test('fails after 10 s without a response', async () => {
   const app = await openWithFault({ isHanging: true });
   await app.advanceTime(9_000, 9_000);
   expect(screen.queryByText(LOAD_ERROR)).toBeNull();
@@ -66,7 +66,7 @@ it('fails after 10 s without a response', async () => {
   expect(screen.getByText(LOAD_ERROR)).toBeOnTheScreen();
 });
 
-it('loads the timetable on Retry', async () => {
+test('loads the timetable on Retry', async () => {
   const app = await openWithFault({ errorStatus: 500 });
   app.server.setSwitches({ trips: {} });
 
@@ -75,7 +75,7 @@ it('loads the timetable on Retry', async () => {
   expect(getDepartureTime()).toBe('10:00');
 });
 
-it('repeats a request that fails after the connection has flapped', async () => {
+test('repeats a request that fails after the connection has flapped', async () => {
   const app = await openWithFault({ isHanging: true });
   app.server.setSwitches({ trips: {} });
   for (const isOnline of [false, true, false, true]) {
@@ -89,7 +89,7 @@ it('repeats a request that fails after the connection has flapped', async () => 
   expect(getDepartureTime()).toBe('10:00');
 });
 
-it('names the limit that a trip exceeds', async () => {
+test('names the limit that a trip exceeds', async () => {
   const trips = [buildTrip({ calls: ['A 10:00', 'B 241:00'] })];
 
   await openStopA({ feed: { ...OLD_FEED, trips } });
@@ -97,7 +97,7 @@ it('names the limit that a trip exceeds', async () => {
   expect(screen.getByText(/limit of 240 hours per trip/)).toBeOnTheScreen();
 });
 
-it('explains a full disk', async () => {
+test('explains a full disk', async () => {
   await openStopA({ prepare: ({ phone }) => phone.storage.failWritesAfter(2) });
 
   expect(screen.getByText("Couldn't save the timetable")).toBeOnTheScreen();

@@ -37,7 +37,7 @@ describe('a timetable change under an open screen', () => {
     return { app, userData };
   }
 
-  it.each([
+  test.each([
     ['stops', /^X, route R1/],
     ['routes', /4 stops/],
     ['favorites', /^A, .*scheduled 10:15/],
@@ -53,7 +53,7 @@ describe('a timetable change under an open screen', () => {
     expect(readStore(app, 'userData')).toEqual(userData);
   });
 
-  it('updates the pins of the Map tab', async () => {
+  test('updates the pins of the Map tab', async () => {
     const app = await openStopA({
       path: 'map',
       phone: { locationPromptAnswer: 'denied' },
@@ -65,7 +65,7 @@ describe('a timetable change under an open screen', () => {
     expect(JSON.stringify(listMarkers())).toContain('"X"');
   });
 
-  it('updates the list of To stops', async () => {
+  test('updates the list of To stops', async () => {
     const app = await openStopA({ path: 'direct-coaches?fromStopId=A' });
     await app.press(getButton('To, Choose a stop'));
     app.server.setFeed(changedFeed);
@@ -75,7 +75,7 @@ describe('a timetable change under an open screen', () => {
     expect(getButton(/^X, route R1/)).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     'stops/A',
     'routes/R1/0',
     TIMETABLE_PATH,
@@ -104,26 +104,26 @@ describe.each([
     await app.advanceTime(MINUTE_MS, MINUTE_MS);
   }
 
-  it("midnight selects the new day's coaches", async () => {
+  test("midnight selects the new day's coaches", async () => {
     await passMinuteAt('2027-01-16T23:59:30Z');
 
     expect(getButton(/leaves 08:00/)).toBeOnTheScreen();
   });
 
-  it("a clock change that skips midnight selects the new day's coaches", async () => {
+  test("a clock change that skips midnight selects the new day's coaches", async () => {
     await passMinuteAt('2027-09-05T03:59:30Z', 'America/Santiago');
 
     expect(getButton(/leaves 08:00/)).toBeOnTheScreen();
   });
 
-  it('a clock change from 24:00 to 23:00 keeps the day', async () => {
+  test('a clock change from 24:00 to 23:00 keeps the day', async () => {
     await passMinuteAt('2027-04-04T02:59:30Z', 'America/Santiago');
 
     expect(queryButton(/leaves 08:00/)).toBeNull();
     expect(getButton('Show Sun 4 Apr')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['start', '2027-03-28T00:59:30Z'],
     ['end', '2027-10-31T00:59:30Z'],
   ])('the %s of summer time keeps the clock times', async (_change, now) => {

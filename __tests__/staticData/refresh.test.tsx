@@ -22,7 +22,7 @@ async function openWithCache() {
 }
 
 describe('when it runs', () => {
-  it('requests nothing at a launch within 24 hours', async () => {
+  test('requests nothing at a launch within 24 hours', async () => {
     const app = await openWithCache();
     await app.skipTime(24 * HOUR_MS);
 
@@ -31,7 +31,7 @@ describe('when it runs', () => {
     expect(takeStaticRequests(app)).toEqual([]);
   });
 
-  it('revalidates at a launch after 24 hours', async () => {
+  test('revalidates at a launch after 24 hours', async () => {
     const app = await openWithCache();
     await app.skipTime(STALE_AGE_MS);
 
@@ -40,7 +40,7 @@ describe('when it runs', () => {
     expect(takeStaticRequests(app)).toEqual(ALL_NOT_MODIFIED);
   });
 
-  it('revalidates on return to the foreground after 24 hours', async () => {
+  test('revalidates on return to the foreground after 24 hours', async () => {
     const app = await openWithCache();
 
     await resumeAfter(app, STALE_AGE_MS);
@@ -48,7 +48,7 @@ describe('when it runs', () => {
     expect(takeStaticRequests(app)).toEqual(ALL_NOT_MODIFIED);
   });
 
-  it('revalidates when the clock has gone backwards', async () => {
+  test('revalidates when the clock has gone backwards', async () => {
     const app = await openWithCache();
 
     await resumeAfter(app, -HOUR_MS);
@@ -56,7 +56,7 @@ describe('when it runs', () => {
     expect(takeStaticRequests(app)).toEqual(ALL_NOT_MODIFIED);
   });
 
-  it('waits for Retry-After before the next automatic attempt', async () => {
+  test('waits for Retry-After before the next automatic attempt', async () => {
     const app = await openWithCache();
     app.server.setSwitches({
       trips: { errorStatus: 429, retryAfterSeconds: 120 },
@@ -72,7 +72,7 @@ describe('when it runs', () => {
     expect(takeStaticRequests(app)).toEqual(ALL_NOT_MODIFIED);
   });
 
-  it('shows the cached timetable while the refresh hangs', async () => {
+  test('shows the cached timetable while the refresh hangs', async () => {
     const app = await openWithCache();
     app.server.setSwitches({ trips: { isHanging: true } });
     await app.skipTime(STALE_AGE_MS);
@@ -84,7 +84,7 @@ describe('when it runs', () => {
 });
 
 describe('unchanged feed', () => {
-  it('writes only the manifest', async () => {
+  test('writes only the manifest', async () => {
     const app = await openWithCache();
 
     await resumeAfter(app, STALE_AGE_MS);
@@ -95,7 +95,7 @@ describe('unchanged feed', () => {
     ]);
   });
 
-  it('counts as fresh for another 24 hours', async () => {
+  test('counts as fresh for another 24 hours', async () => {
     const app = await openWithCache();
     await resumeAfter(app, STALE_AGE_MS);
     takeStaticRequests(app);
@@ -105,7 +105,7 @@ describe('unchanged feed', () => {
     expect(takeStaticRequests(app)).toEqual([]);
   });
 
-  it('re-renders no consumer of the timetable', async () => {
+  test('re-renders no consumer of the timetable', async () => {
     const app = await openStopA({ path: 'stops' });
     app.server.setSwitches({ trips: { latencyMs: 1000 } });
     await resumeAfter(app, STALE_AGE_MS);
@@ -126,7 +126,7 @@ describe('changed feed', () => {
     return app;
   }
 
-  it('requests the unchanged collections again without their ETags', async () => {
+  test('requests the unchanged collections again without their ETags', async () => {
     const app = await refreshToNewFeed();
 
     expect(takeStaticRequests(app)).toEqual([
@@ -138,7 +138,7 @@ describe('changed feed', () => {
     ]);
   });
 
-  it('removes the old generation', async () => {
+  test('removes the old generation', async () => {
     const app = await refreshToNewFeed();
 
     const keys = Object.keys(readStore(app, 'timetable'));
@@ -149,7 +149,7 @@ describe('changed feed', () => {
 });
 
 describe('changed configuration', () => {
-  it('reads the cached times in the new time zone', async () => {
+  test('reads the cached times in the new time zone', async () => {
     const app = await openWithCache();
     app.phone.adapters.configuration.timeZone = 'Atlantic/Azores';
 
@@ -159,7 +159,7 @@ describe('changed configuration', () => {
     expect(screen.getByText('10:00')).toBeOnTheScreen();
   });
 
-  it("downloads from a new feed URL at once, without the old URL's ETags", async () => {
+  test("downloads from a new feed URL at once, without the old URL's ETags", async () => {
     const app = await openWithCache();
     app.phone.adapters.configuration.operatorFeedUrl += '/';
 

@@ -41,7 +41,7 @@ async function requestInChildProcess(resource: 'trips' | 'posts') {
   }
 }
 
-it.each([
+test.each([
   ['trips', '/trips exceeds the size limit of 100 MB'],
   ['posts', '/posts exceeds the size limit of 2 MB'],
 ] as const)(

@@ -29,7 +29,7 @@ async function openWithChangedFeed() {
 }
 
 describe('interrupted refresh', () => {
-  it.each(times(SET_COUNT + REMOVAL_COUNT))(
+  test.each(times(SET_COUNT + REMOVAL_COUNT))(
     'leaves one whole timetable when the process stops after %i writes',
     async writeCount => {
       const app = await openWithChangedFeed();
@@ -51,7 +51,7 @@ describe('interrupted refresh', () => {
 });
 
 describe('full disk', () => {
-  it('keeps the old timetable and frees the partial new one', async () => {
+  test('keeps the old timetable and frees the partial new one', async () => {
     const app = await openWithChangedFeed();
     const timetableValues = readStore(app, 'timetable');
     const userData = readStore(app, 'userData');
@@ -64,7 +64,7 @@ describe('full disk', () => {
     expect(readStore(app, 'userData')).toEqual(userData);
   });
 
-  it('keeps the timetable when the write after a 304 fails', async () => {
+  test('keeps the timetable when the write after a 304 fails', async () => {
     const app = await openStopA();
     const timetableValues = readStore(app, 'timetable');
     app.phone.storage.failWritesAfter(0);
@@ -75,7 +75,7 @@ describe('full disk', () => {
     expect(readStore(app, 'timetable')).toEqual(timetableValues);
   });
 
-  it('completes the refresh once space is free', async () => {
+  test('completes the refresh once space is free', async () => {
     const app = await openWithChangedFeed();
     app.phone.storage.failWritesAfter(3);
     await resumeAfter(app, STALE_AGE_MS);
@@ -100,7 +100,7 @@ describe('unreadable value', () => {
     ['of another structure', '{"version":1,"data":[null]}'],
     ['of a newer version', '{"version":2,"data":[]}'],
   ])('%s', (_, text) => {
-    it.each([
+    test.each([
       ['manifest', 'stops/A'],
       ['generation/1/stops/0', 'stops/A'],
       ['generation/1/routes', 'stops/A'],
@@ -119,7 +119,7 @@ describe('unreadable value', () => {
     });
   });
 
-  it('asks for a connection instead of claiming that no coach runs', async () => {
+  test('asks for a connection instead of claiming that no coach runs', async () => {
     const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
     await app.updatePhone({ isOnline: false });
 
@@ -129,7 +129,7 @@ describe('unreadable value', () => {
     expect(screen.queryByText('No more departures today')).toBeNull();
   });
 
-  it.each(['generation/1/tripIds', 'generation/1/shape/0/R1'])(
+  test.each(['generation/1/tripIds', 'generation/1/shape/0/R1'])(
     'shows a trip offline without %s',
     async key => {
       const app = await openWithStoredText(key, 'corrupt');
@@ -141,7 +141,7 @@ describe('unreadable value', () => {
     },
   );
 
-  it('downloads a corrupt shape again when the network returns', async () => {
+  test('downloads a corrupt shape again when the network returns', async () => {
     const app = await openWithStoredText('generation/1/shape/0/R1', 'corrupt');
     await app.updatePhone({ isOnline: false });
     await app.restartApp({ path: 'trips/T1/2027-01-15' });
@@ -151,7 +151,7 @@ describe('unreadable value', () => {
     expect(takeStaticRequests(app)).toEqual(ALL_DOWNLOADED);
   });
 
-  it("shows another route offline after a screen needed a corrupt route's trips", async () => {
+  test("shows another route offline after a screen needed a corrupt route's trips", async () => {
     const otherTrip = buildTrip({
       id: 'T2',
       routeId: 'R2',
@@ -169,7 +169,7 @@ describe('unreadable value', () => {
     expect(getDepartureTime()).toBe('10:00');
   });
 
-  it('does not replace the readable values by an empty feed', async () => {
+  test('does not replace the readable values by an empty feed', async () => {
     const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
     const timetableValues = readStore(app, 'timetable');
     app.server.setSwitches({ trips: { rawBody: '[]' } });
@@ -179,7 +179,7 @@ describe('unreadable value', () => {
     expect(readStore(app, 'timetable')).toEqual(timetableValues);
   });
 
-  it('recovers when a 304 arrives for a cache that has proved unreadable', async () => {
+  test('recovers when a 304 arrives for a cache that has proved unreadable', async () => {
     const app = await openWithStoredText(SCHEDULE_KEY, 'corrupt');
     const userData = readStore(app, 'userData');
     app.server.setSwitches({ trips: { latencyMs: 1000 } });
@@ -193,7 +193,7 @@ describe('unreadable value', () => {
     expect(readStore(app, 'userData')).toEqual(userData);
   });
 
-  it('stops downloading when every write is corrupted', async () => {
+  test('stops downloading when every write is corrupted', async () => {
     const app = await openStopA({
       prepare({ phone }) {
         const store = phone.storage.stores.timetable;

@@ -14,7 +14,7 @@ const store = createMemoryStore(
 const openTimetable = () => openStoredTimetable(store, 'Europe/London');
 
 describe('format version 1', () => {
-  it('opens the cache metadata', () => {
+  test('opens the cache metadata', () => {
     expect(readManifest(store)?.cacheMeta[0]).toEqual({
       key: 'stops',
       fetchedAt: Date.parse('2027-01-15T09:50:00Z'),
@@ -22,7 +22,7 @@ describe('format version 1', () => {
     });
   });
 
-  it('opens the summary', () => {
+  test('opens the summary', () => {
     expect(openTimetable()).toMatchObject({
       bounds: { south: 52, west: -1, north: 52.1, east: -1 },
       firstValidDate: '2027-01-01',
@@ -32,7 +32,7 @@ describe('format version 1', () => {
     });
   });
 
-  it('opens the stops', () => {
+  test('opens the stops', () => {
     expect(openTimetable().findStop('A')).toEqual({
       id: 'A',
       code: 'EVR',
@@ -45,7 +45,7 @@ describe('format version 1', () => {
     });
   });
 
-  it('opens the routes', () => {
+  test('opens the routes', () => {
     expect(openTimetable().findRoute('R1')).toEqual({
       id: 'R1',
       code: 'R1',
@@ -56,7 +56,7 @@ describe('format version 1', () => {
     });
   });
 
-  it('opens a trip with its pattern', () => {
+  test('opens a trip with its pattern', () => {
     expect(openTimetable().findTrip('N1')).toMatchObject({
       pattern: { directionId: 0, stopIds: ['A', 'B'], sequences: [1, 2] },
       trip: {
@@ -70,13 +70,13 @@ describe('format version 1', () => {
     });
   });
 
-  it('opens a trip that has no stored departure times', () => {
+  test('opens a trip that has no stored departure times', () => {
     expect(openTimetable().findTrip('T1')?.trip.departureMinutes).toEqual([
       600, 660,
     ]);
   });
 
-  it('opens a shape', () => {
+  test('opens a shape', () => {
     expect(openTimetable().getShape('R1', 0)).toEqual([
       { lat: 52, lon: -1 },
       { lat: 52.1, lon: -1 },

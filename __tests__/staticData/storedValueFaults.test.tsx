@@ -20,7 +20,7 @@ const STORED_KEYS = [
 ] as const;
 
 describe.each(UNREADABLE_TEXTS)('a value that is %s', (_, text) => {
-  it.each(STORED_KEYS)(
+  test.each(STORED_KEYS)(
     'at %s/%s changes neither the timetable nor the user data',
     async (storeName, key) => {
       const app = await openStopA();
@@ -40,7 +40,7 @@ describe.each(UNREADABLE_TEXTS)('a value that is %s', (_, text) => {
   );
 });
 
-it('backs up corrupt favorites when a star replaces them', async () => {
+test('backs up corrupt favorites when a star replaces them', async () => {
   const app = await openStopA();
   app.phone.storage.stores.userData.set('favorites', '{"version":1,"da');
   await app.restartApp({ path: 'stops/A' });
@@ -58,7 +58,7 @@ describe('saving a trip', () => {
     await app.press(screen.getByText('I get off here'));
   }
 
-  it('does not overwrite saved trips of a newer version', async () => {
+  test('does not overwrite saved trips of a newer version', async () => {
     const app = await openStopA();
     app.phone.storage.stores.userData.set('savedTrips', '{"version":2}');
     await app.restartApp({ path: 'trips/T1/2027-01-15' });
@@ -68,7 +68,7 @@ describe('saving a trip', () => {
     expect(readStore(app, 'userData').savedTrips).toBe('{"version":2}');
   });
 
-  it("keeps its reminder when the route's trips become unreadable offline", async () => {
+  test("keeps its reminder when the route's trips become unreadable offline", async () => {
     const app = await openStopA({ path: 'trips/T1/2027-01-15' });
     await saveTrip(app);
     await app.press(screen.getByRole('radio', { name: '10 minutes before' }));

@@ -54,7 +54,7 @@ function loadsOrRefuses(collections: object): boolean {
   }
 }
 
-it('loads any three JSON values or refuses them with a FeedError', () => {
+test('loads any three JSON values or refuses them with a FeedError', () => {
   const collection = fc.oneof(jsonValue, fc.array(jsonValue));
   const feeds = fc.record({
     stops: collection,
@@ -65,7 +65,7 @@ it('loads any three JSON values or refuses them with a FeedError', () => {
   fc.assert(fc.property(feeds, loadsOrRefuses), PARAMETERS);
 });
 
-it('loads a feed with any JSON in its fields or refuses it with a FeedError', () => {
+test('loads a feed with any JSON in its fields or refuses it with a FeedError', () => {
   const path = fc.constantFrom(...listPaths({ stops, routes, trips }));
   const feeds = fc
     .array(fc.tuple(path, jsonValue), { minLength: 1, maxLength: 4 })

@@ -31,7 +31,7 @@ function changeSecondStopTime(changes: object) {
 }
 
 describe('tolerated input', () => {
-  it.each(
+  test.each(
     Object.entries({
       'unknown fields': {
         stops: stops.map(stop => ({ ...stop, zone: 1 })),
@@ -72,7 +72,7 @@ describe('tolerated input', () => {
     expect(parseFeed(changes)).toEqual(parseFeed());
   });
 
-  it('reads a byte order mark as clean input', () => {
+  test('reads a byte order mark as clean input', () => {
     const bodies = serializeFeed(cleanFeed);
     const task = parseStaticFeed(
       { ...bodies, stops: `\uFEFF${bodies.stops}` },
@@ -82,14 +82,14 @@ describe('tolerated input', () => {
     expect(runTask(task)).toEqual(parseFeed());
   });
 
-  it('reads "9:05" as "09:05"', () => {
+  test('reads "9:05" as "09:05"', () => {
     const parseTimes = (time: string) =>
       parseFeed({ trips: [buildTrip({ calls: [`A ${time}`, 'B 10:00'] })] });
 
     expect(parseTimes('9:05')).toEqual(parseTimes('09:05'));
   });
 
-  it('reads numeric ids as strings', () => {
+  test('reads numeric ids as strings', () => {
     const trip = buildTrip({
       id: '7',
       routeId: '8',
@@ -107,7 +107,7 @@ describe('tolerated input', () => {
 describe('skipped records', () => {
   const otherTrip = { ...T1, id: 'T2' };
 
-  it.each<[string, object]>([
+  test.each<[string, object]>([
     ['a null stop', { stops: [...stops, null] }],
     ['a stop without an id', { stops: [...stops, { lat: 1, lon: 1 }] }],
     [
@@ -168,7 +168,7 @@ describe('skipped records', () => {
     });
   });
 
-  it.each(
+  test.each(
     Object.entries({
       'an unknown stop': { stopId: 'X' },
       'a malformed time': { scheduledArrival: '11:75' },
@@ -182,7 +182,7 @@ describe('skipped records', () => {
     expect(feed.summary.skippedRecordCount).toBe(1);
   });
 
-  it("counts an unknown stop in a direction's stop list", () => {
+  test("counts an unknown stop in a direction's stop list", () => {
     const directions = [{ stopIds: ['A', 'X', 'C'] }];
     const feed = parseFeed({ routes: [buildRoute({ directions })] });
 
@@ -190,7 +190,7 @@ describe('skipped records', () => {
     expect(feed.summary.skippedRecordCount).toBe(1);
   });
 
-  it('counts the invalid points of a shape', () => {
+  test('counts the invalid points of a shape', () => {
     const shape = [[52, -1], [95, -1], null, [0, 0], ['53', '-1']];
     const feed = parseFeed({
       routes: [{ id: 'R1', directions: [{ id: 0, shape }] }],
@@ -204,13 +204,13 @@ describe('skipped records', () => {
 describe('unusable feed', () => {
   const replacement = { isReplacement: true };
 
-  it('refuses a collection that is not an array', () => {
+  test('refuses a collection that is not an array', () => {
     expect(() => parseFeed({ routes: { error: 'Maintenance' } })).toThrow(
       '/routes is not a JSON array',
     );
   });
 
-  it.each(['stops', 'routes', 'trips'])(
+  test.each(['stops', 'routes', 'trips'])(
     'refuses empty %s as a replacement',
     name => {
       expect(() => parseFeed({ [name]: [] }, replacement)).toThrow(
@@ -219,13 +219,13 @@ describe('unusable feed', () => {
     },
   );
 
-  it('refuses a mostly invalid replacement', () => {
+  test('refuses a mostly invalid replacement', () => {
     expect(() => parseFeed({ trips: [T1, {}, {}] }, replacement)).toThrow(
       'trips has 1 valid records out of 3',
     );
   });
 
-  it('refuses a replacement whose stop times are mostly invalid', () => {
+  test('refuses a replacement whose stop times are mostly invalid', () => {
     const trip = { ...T1, stopTimes: [...T1.stopTimes, {}, {}, {}, {}] };
 
     expect(() => parseFeed({ trips: [trip] }, replacement)).toThrow(
@@ -233,37 +233,37 @@ describe('unusable feed', () => {
     );
   });
 
-  it('accepts a replacement of which half is valid', () => {
+  test('accepts a replacement of which half is valid', () => {
     const feed = parseFeed({ trips: [T1, {}] }, replacement);
 
     expect(feed.summary.skippedRecordCount).toBe(1);
   });
 
-  it('accepts a mostly invalid first timetable', () => {
+  test('accepts a mostly invalid first timetable', () => {
     expect(parseFeed({ trips: [T1, {}, {}] }).summary.skippedRecordCount).toBe(
       2,
     );
   });
 
-  it('refuses a first timetable whose trips are all invalid', () => {
+  test('refuses a first timetable whose trips are all invalid', () => {
     expect(() => parseFeed({ trips: [{}] })).toThrow(
       'trips has 0 valid records out of 1',
     );
   });
 
-  it('refuses a first timetable without stops', () => {
+  test('refuses a first timetable without stops', () => {
     expect(() => parseFeed({ stops: [], routes: [], trips: [] })).toThrow(
       'stops has no valid record',
     );
   });
 
-  it('accepts a trip that ends at 240:00', () => {
+  test('accepts a trip that ends at 240:00', () => {
     const trips = [buildTrip({ calls: ['A 00:00', 'B 240:00'] })];
 
     expect(parseFeed({ trips }).summary.maxScheduledMinutes).toBe(14_400);
   });
 
-  it('refuses a trip over 240 hours and names the limit', () => {
+  test('refuses a trip over 240 hours and names the limit', () => {
     const trips = [buildTrip({ calls: ['A 00:00', 'B 240:01'] })];
 
     expect(() => parseFeed({ trips })).toThrow(

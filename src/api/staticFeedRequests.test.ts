@@ -12,11 +12,11 @@ function download(response: CollectionResponse, etags = NO_ETAGS) {
   return downloadStaticFeed(client, { etags, signal, onProgress() {} });
 }
 
-it('treats status 200 with the stored ETag as unchanged', async () => {
+test('treats status 200 with the stored ETag as unchanged', async () => {
   expect(await download({ body: '[]', etag: '"v1"' }, ETAGS)).toBeNull();
 });
 
-it('treats a feed without ETags as changed', async () => {
+test('treats a feed without ETags as changed', async () => {
   expect(await download({ body: '[]', etag: null })).toEqual({
     bodies: { stops: '[]', routes: '[]', trips: '[]' },
     etags: { stops: null, routes: null, trips: null },

@@ -7,7 +7,7 @@ import { L1, N1, T1 } from '../../../dev/fixtures/sampleTrips';
 const convert = (options: FeedOptions) => buildTimetable(buildFeed(options));
 
 describe('stops', () => {
-  it('sorts by name regardless of case, accents and code', () => {
+  test('sorts by name regardless of case, accents and code', () => {
     const { stops } = convert({
       stops: [
         { id: '1', name: 'Perth Broxden', code: 'A' },
@@ -25,7 +25,7 @@ describe('stops', () => {
     ]);
   });
 
-  it('keeps the order of more stops than one stored page holds', () => {
+  test('keeps the order of more stops than one stored page holds', () => {
     const stopIds = times(2001, index => String(10_000 + index));
 
     const { stops } = convert({ stops: stopIds.map(id => ({ id })) });
@@ -33,7 +33,7 @@ describe('stops', () => {
     expect(stops.map(stop => stop.id)).toEqual(stopIds);
   });
 
-  it('names a stop without a name by its code, else its id', () => {
+  test('names a stop without a name by its code, else its id', () => {
     const { stops } = convert({
       stops: [
         { id: 'A', name: ' ', code: 'ABD' },
@@ -44,7 +44,7 @@ describe('stops', () => {
     expect(stops.map(stop => stop.name)).toEqual(['ABD', 'B']);
   });
 
-  it('replaces each run of white space in a name by one space', () => {
+  test('replaces each run of white space in a name by one space', () => {
     const { stops } = convert({
       stops: [{ id: 'A', name: 'Perth\u00A0Bus\r\n Station' }],
     });
@@ -52,17 +52,17 @@ describe('stops', () => {
     expect(stops[0]?.name).toBe('Perth Bus Station');
   });
 
-  it('removes the NUL padding of a name', () => {
+  test('removes the NUL padding of a name', () => {
     const { stops } = convert({ stops: [{ id: 'A', name: 'Perth\0\0' }] });
 
     expect(stops[0]?.name).toBe('Perth');
   });
 
-  it('lists a route once at a stop that it visits twice', () => {
+  test('lists a route once at a stop that it visits twice', () => {
     expect(convert({ trips: [L1] }).findStop('B')?.routeIds).toEqual(['R1']);
   });
 
-  it("derives a stop's routes from the trips, not from the direction's stop list", () => {
+  test("derives a stop's routes from the trips, not from the direction's stop list", () => {
     const timetable = convert({
       trips: [T1],
       stops: [{ id: 'X' }],
@@ -75,7 +75,7 @@ describe('stops', () => {
 });
 
 describe('routes', () => {
-  it('sorts by code in natural order, then by name', () => {
+  test('sorts by code in natural order, then by name', () => {
     const { routes } = convert({
       stops: [{ id: 'A' }],
       routes: [
@@ -89,23 +89,23 @@ describe('routes', () => {
     expect(routes.map(route => route.id)).toEqual(['9', '10-a', '10-b', 'X2']);
   });
 
-  it('names a route without a name by its first direction', () => {
+  test('names a route without a name by its first direction', () => {
     const { routes } = convert({ trips: [T1], routes: [{ name: '' }] });
 
     expect(routes[0]?.name).toBe('To C');
   });
 
-  it('counts the distinct stops of all patterns', () => {
+  test('counts the distinct stops of all patterns', () => {
     expect(convert({ trips: [T1, L1] }).routes[0]?.stopCount).toBe(4);
   });
 
-  it('unites the weekdays of the trips', () => {
+  test('unites the weekdays of the trips', () => {
     const { routes } = convert({ trips: [N1, { ...T1, daysOfWeek: [7, 1] }] });
 
     expect(routes[0]?.daysOfWeek).toEqual([1, 5, 7]);
   });
 
-  it('groups the trips that call at the same stops', () => {
+  test('groups the trips that call at the same stops', () => {
     const { patterns } = convert({ trips: [T1, L1, N1] }).getRouteSchedule(
       'R1',
     );
@@ -116,7 +116,7 @@ describe('routes', () => {
     ]);
   });
 
-  it('converts times to minutes, past midnight too', () => {
+  test('converts times to minutes, past midnight too', () => {
     const trip = buildTrip({ calls: ['A 23:30', 'B 24:30/24:45', 'C 79:10'] });
 
     expect(convert({ trips: [trip] }).findTrip('T1')?.trip).toMatchObject({
@@ -127,7 +127,7 @@ describe('routes', () => {
 });
 
 describe('summary', () => {
-  it('excludes stops without trips from the bounds', () => {
+  test('excludes stops without trips from the bounds', () => {
     const { bounds } = convert({
       trips: [T1],
       stops: [{ id: 'X', lat: 60 }],
@@ -136,7 +136,7 @@ describe('summary', () => {
     expect(bounds).toEqual({ south: 52, north: 52.2, west: -1, east: -1 });
   });
 
-  it('excludes a served stop at (0, 0) from the bounds', () => {
+  test('excludes a served stop at (0, 0) from the bounds', () => {
     const { bounds } = convert({
       trips: [T1],
       stops: [{ id: 'B', lat: 0, lon: 0 }],
@@ -145,7 +145,7 @@ describe('summary', () => {
     expect(bounds).toEqual({ south: 52, north: 52.2, west: -1, east: -1 });
   });
 
-  it('spans the validity periods of all trips', () => {
+  test('spans the validity periods of all trips', () => {
     const trips = [
       { ...T1, validFrom: '2026-12-01', validTo: '2027-01-31' },
       { ...N1, validFrom: '2027-01-01', validTo: '2027-03-31' },
@@ -157,7 +157,7 @@ describe('summary', () => {
     });
   });
 
-  it('records the latest scheduled time', () => {
+  test('records the latest scheduled time', () => {
     expect(convert({ trips: [T1, N1] }).maxScheduledMinutes).toBe(1800);
   });
 });

@@ -2,7 +2,7 @@ import { isFeedStale } from './isFeedStale';
 
 const FETCHED_AT = Date.parse('2027-01-15T10:00:00Z');
 
-it.each([
+test.each([
   ['2027-01-15T10:00:00Z', false],
   ['2027-01-16T10:00:00Z', false],
   ['2027-01-16T10:00:01Z', true],

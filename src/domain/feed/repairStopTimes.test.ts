@@ -21,19 +21,19 @@ function removeTimes(trip, stopIds, absentValue = null) {
 }
 
 describe('times that wrap at midnight', () => {
-  it('continue past 24:00', () => {
+  test('continue past 24:00', () => {
     const trip = buildTrip({ calls: ['A 23:30', 'B 00:30', 'C 06:00'] });
 
     expect(convertTrip(trip).arrivalMinutes).toEqual([1410, 1470, 1800]);
   });
 
-  it('continue during a stop', () => {
+  test('continue during a stop', () => {
     const trip = buildTrip({ calls: ['A 23:00', 'B 23:55/00:05', 'C 01:00'] });
 
     expect(convertTrip(trip).departureMinutes).toEqual([1380, 1445, 1500]);
   });
 
-  it('continue past a second midnight', () => {
+  test('continue past a second midnight', () => {
     const trip = buildTrip({
       calls: ['A 22:00', 'B 06:00', 'C 15:00', 'D 01:00'],
     });
@@ -43,7 +43,7 @@ describe('times that wrap at midnight', () => {
 });
 
 describe('a stop time without times', () => {
-  it.each([null, ''])('is interpolated when they are %j', absentValue => {
+  test.each([null, ''])('is interpolated when they are %j', absentValue => {
     const trip = removeTimes(T1, ['B'], absentValue);
 
     expect(convertTrip(trip, [{ id: 'B', lat: 52.101 }])).toMatchObject({
@@ -52,7 +52,7 @@ describe('a stop time without times', () => {
     });
   });
 
-  it('is interpolated by distance and rounded down', () => {
+  test('is interpolated by distance and rounded down', () => {
     const trip = buildTrip({
       calls: ['A 10:00', 'B 0:00', 'C 0:00', 'D 11:40'],
     });
@@ -67,7 +67,7 @@ describe('a stop time without times', () => {
     ).toEqual([600, 601, 690, 700]);
   });
 
-  it('takes the previous departure when all stops share one position', () => {
+  test('takes the previous departure when all stops share one position', () => {
     const stops = [...'ABC'].map(id => ({ id, lat: 52 }));
 
     expect(convertTrip(removeTimes(T1, ['B']), stops).arrivalMinutes).toEqual([
@@ -75,7 +75,7 @@ describe('a stop time without times', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['first', 'A', ['B', 'C']],
     ['last', 'C', ['A', 'B']],
   ])('is skipped at the %s stop', (_, stopId, expectedStopIds) => {

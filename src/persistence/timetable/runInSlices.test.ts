@@ -18,14 +18,14 @@ function startTask(signal = new AbortController().signal) {
   return { visited, fractions, outcome };
 }
 
-it('returns to the event loop after 16 ms and reports the progress', () => {
+test('returns to the event loop after 16 ms and reports the progress', () => {
   const { visited, fractions } = startTask();
 
   expect(visited).toEqual([1, 2]);
   expect(fractions).toEqual([0.5]);
 });
 
-it('continues until the task ends', async () => {
+test('continues until the task ends', async () => {
   const { visited } = startTask();
 
   await jest.runAllTimersAsync();
@@ -33,7 +33,7 @@ it('continues until the task ends', async () => {
   expect(visited).toEqual([1, 2, 3, 4]);
 });
 
-it('does no more work once aborted', async () => {
+test('does no more work once aborted', async () => {
   const controller = new AbortController();
   const { visited, outcome } = startTask(controller.signal);
 
