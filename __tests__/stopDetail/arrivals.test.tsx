@@ -110,10 +110,12 @@ test('says that the timetable is out of date after its last valid date', async (
   expect(screen.getByText('This timetable is out of date')).toBeOnTheScreen();
 });
 
-test('opens the Service page of an arrival', async () => {
+test('opens the Service page with this stop in its summary', async () => {
   const app = await openArrivals({});
 
   await app.press(getRow());
 
-  expect(screen.getByRole('heading', { name: 'Service' })).toBeOnTheScreen();
+  expect(screen.getByRole('summary')).toHaveAccessibleName(
+    /Arrives at C, 12:00/,
+  );
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { SavedTrip } from '../../domain/savedTrips/savedTrip';
 import {
-  getServiceSummary,
+  getSavedTripSummary,
   getStoredSummary,
 } from '../../domain/savedTrips/savedTripSummary';
 import type { Service } from '../../domain/service/service';
@@ -25,7 +25,7 @@ export function SavedTripCard({ trip, service }: Props) {
   const live = useLiveTrip(trip);
   const summary = useClockSelector(now =>
     service
-      ? getServiceSummary(
+      ? getSavedTripSummary(
           service,
           getTripProgress(service, live, now),
           trip,

@@ -8,7 +8,7 @@ import {
 } from '../../../dev/fixtures/buildService';
 import { T1 } from '../../../dev/fixtures/sampleTrips';
 import { getTripProgress } from '../service/tripProgress';
-import { getServiceSummary, getStoredSummary } from './savedTripSummary';
+import { getSavedTripSummary, getStoredSummary } from './savedTripSummary';
 
 const trip = buildSavedTrip(T1, { boarding: 1, alighting: 2 });
 
@@ -16,7 +16,7 @@ test('says that the trip no longer calls at a saved stop', () => {
   const service = buildService(buildTrip({ calls: ['A 10:00', 'C 12:00'] }));
   const now = parseFridayTime('09:00');
   const progress = getTripProgress(service, NO_LIVE_DATA, now);
-  expect(getServiceSummary(service, progress, trip, now).note).toBe(
+  expect(getSavedTripSummary(service, progress, trip, now).note).toBe(
     'This coach no longer calls at B',
   );
 });

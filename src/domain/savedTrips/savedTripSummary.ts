@@ -19,16 +19,16 @@ import {
 import { findRemovedStop, findSavedStopIndexes } from './savedStops';
 import { getDestination, type SavedTrip } from './savedTrip';
 
-/** Returns the summary of a trip in the timetable, for the passenger's stops if it is saved. */
-export function getServiceSummary(
+/** Returns the summary of a saved trip that is in the timetable. */
+export function getSavedTripSummary(
   service: Service,
   progress: TripProgress,
-  trip: SavedTrip | undefined,
+  trip: SavedTrip,
   now: Instant,
 ): TripSummary {
   const stops = findSavedStopIndexes(service.instance, trip);
   const summary = getTripSummary(service, progress, stops, now);
-  const removedStop = trip && findRemovedStop(service.instance, trip);
+  const removedStop = findRemovedStop(service.instance, trip);
   return removedStop
     ? { ...summary, note: `This coach no longer calls at ${removedStop.name}` }
     : summary;

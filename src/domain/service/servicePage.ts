@@ -4,9 +4,9 @@ import type { ReminderRecords } from '../savedTrips/reminderChanges';
 import { listRolesWithPendingReminder } from '../savedTrips/reminderStatus';
 import { findSavedStopIndexes } from '../savedTrips/savedStops';
 import { isRetentionOver, type SavedTrip } from '../savedTrips/savedTrip';
-import { getServiceSummary } from '../savedTrips/savedTripSummary';
+import { getSavedTripSummary } from '../savedTrips/savedTripSummary';
 import type { Instant } from '../time/calendar';
-import type { PassengerStops } from './passengerStops';
+import { NO_PASSENGER_STOPS, type PassengerStops } from './passengerStops';
 import type { Service } from './service';
 import type { StopMarks } from './stopRow';
 import {
@@ -20,7 +20,7 @@ import {
   type TrackedVehicle,
   type TripLiveData,
 } from './tripProgress';
-import type { TripSummary } from './tripSummary';
+import { getTripSummary, type TripSummary } from './tripSummary';
 
 export interface ServicePageInput {
   service: Service;
@@ -78,7 +78,9 @@ export function getServicePage(
   // Only a saved trip advances by an estimate.
   const minStopIndex = savedTrip ? Math.ceil(progress.estimatedPosition) : 0;
   return {
-    summary: getServiceSummary(service, progress, savedTrip, now),
+    summary: savedTrip
+      ? getSavedTripSummary(service, progress, savedTrip, now)
+      : getTripSummary(service, progress, NO_PASSENGER_STOPS, now, markedStops),
     timelineItems,
     openingIndex: findOpeningIndex(timelineItems, minStopIndex),
     mapProgress: {

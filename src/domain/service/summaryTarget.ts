@@ -5,7 +5,15 @@ import type { TripProgress } from './tripProgress';
 
 /** The call that the summary shows. */
 export interface SummaryTarget {
-  kind: 'boarding' | 'alighting' | 'first' | 'current' | 'next' | 'last';
+  kind:
+    | 'boarding'
+    | 'alighting'
+    | 'markedDeparture'
+    | 'markedArrival'
+    | 'first'
+    | 'current'
+    | 'next'
+    | 'last';
   stopIndex: number;
   callKind: CallKind;
   /** The coach's position, and the two stops between which progress is measured. */
@@ -17,10 +25,34 @@ export interface SummaryTarget {
 export function getSummaryTarget(
   progress: TripProgress,
   savedStops: PassengerStops,
+  markedStops: PassengerStops,
 ): SummaryTarget {
   return hasPassengerStop(savedStops)
     ? getPassengerTarget(progress, savedStops)
-    : getCoachTarget(progress);
+    : (findMarkedTarget(progress, markedStops) ?? getCoachTarget(progress));
+}
+
+/** The stop from which the page was opened, until the coach has left it. */
+function findMarkedTarget(
+  progress: TripProgress,
+  markedStops: PassengerStops,
+): SummaryTarget | null {
+  const target = getPassengerTarget(progress, markedStops);
+  if (target.kind === 'last' || target.position > target.stopIndex) {
+    return null;
+  }
+  return {
+    ...target,
+    kind: target.kind === 'boarding' ? 'markedDeparture' : 'markedArrival',
+    position: getReportedPosition(progress),
+  };
+}
+
+/** Only a saved trip advances by an estimate. */
+function getReportedPosition(progress: TripProgress): TripPosition {
+  return progress.isEstimate
+    ? (progress.position ?? 0)
+    : progress.estimatedPosition;
 }
 
 /** The boarding stop until the coach has left it, then the destination. */
@@ -53,7 +85,7 @@ function getPassengerTarget(
 function getCoachTarget(progress: TripProgress): SummaryTarget {
   const { estimatedPosition, isEstimate, stopTimes } = progress;
   const lastIndex = stopTimes.length - 1;
-  const position = isEstimate ? (progress.position ?? 0) : estimatedPosition;
+  const position = getReportedPosition(progress);
   const range = { position, fromIndex: 0, toIndex: lastIndex };
   if (estimatedPosition === 0) {
     return { ...range, kind: 'first', stopIndex: 0, callKind: 'departure' };

@@ -116,6 +116,62 @@ describe('a trip that is not saved', () => {
   });
 });
 
+describe('a trip with a marked stop', () => {
+  function getMarkedSummary(
+    live: TripLiveData,
+    time: string,
+    stops: Partial<PassengerStops>,
+  ) {
+    const now = parseFridayTime(time);
+    const progress = getTripProgress(service, live, now);
+    return getTripSummary(service, progress, NO_PASSENGER_STOPS, now, {
+      ...NO_PASSENGER_STOPS,
+      ...stops,
+    });
+  }
+
+  test('counts down to the marked arrival', () => {
+    expect(getMarkedSummary(lateData, '10:35', { alighting: 2 })).toMatchObject(
+      {
+        targetLabel: 'Arrives at',
+        targetName: 'C',
+        clockTime: '12:05',
+        countdown: 'in 1 h 30 min · 2 stops to go',
+      },
+    );
+  });
+
+  test('counts down to the marked departure', () => {
+    expect(getMarkedSummary(lateData, '10:35', { boarding: 1 })).toMatchObject({
+      targetLabel: 'Leaves from',
+      targetName: 'B',
+      countdown: 'in 30 min · 1 stop away',
+    });
+  });
+
+  test('follows the coach once it has left the marked stop', () => {
+    expect(
+      getMarkedSummary(lateData, '10:35', { boarding: 0 }).targetLabel,
+    ).toBe('Next stop');
+  });
+
+  test.each([
+    ['10:50', 'in 10 min'],
+    ['11:10', null],
+  ])(
+    'without current data, at %s has the scheduled time and the countdown %s',
+    (time, countdown) => {
+      expect(
+        getMarkedSummary(buildLastKnownData(20), time, { boarding: 1 }),
+      ).toMatchObject({
+        clockTime: '11:00',
+        countdown,
+        note: 'Last known: 20 min late at 10:30',
+      });
+    },
+  );
+});
+
 describe('a saved trip', () => {
   test('counts down to the boarding stop until the coach has left it', () => {
     expect(

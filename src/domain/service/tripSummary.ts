@@ -18,10 +18,15 @@ import {
   getScheduledArrival,
   getScheduledDeparture,
 } from '../timetable/tripInstance';
-import { formatTimeUntil, formatTripStart } from './formatService';
+import { formatTripStart } from './formatService';
 import { getFraction } from './interpolate';
-import { hasPassengerStop, type PassengerStops } from './passengerStops';
+import {
+  hasPassengerStop,
+  NO_PASSENGER_STOPS,
+  type PassengerStops,
+} from './passengerStops';
 import type { Service } from './service';
+import { formatSummaryCountdown } from './summaryCountdown';
 import { getSummaryTarget, type SummaryTarget } from './summaryTarget';
 import { getMetersAtPosition } from './tripPosition';
 import type { TripProgress } from './tripProgress';
@@ -49,6 +54,8 @@ export interface TripSummary {
 export const TARGET_LABELS: Record<SummaryTarget['kind'], string> = {
   boarding: 'You board at',
   alighting: 'Your stop',
+  markedDeparture: 'Leaves from',
+  markedArrival: 'Arrives at',
   first: 'Leaves from',
   current: 'Now at',
   next: 'Next stop',
@@ -60,10 +67,11 @@ export function getTripSummary(
   progress: TripProgress,
   savedStops: PassengerStops,
   now: Instant,
+  markedStops = NO_PASSENGER_STOPS,
 ): TripSummary {
   const { instance, stops, timeZone } = service;
   const { status, lastKnownDelay } = progress;
-  const target = getSummaryTarget(progress, savedStops);
+  const target = getSummaryTarget(progress, savedStops, markedStops);
   const times = getItem(progress.stopTimes, target.stopIndex)[target.callKind];
   // Only a saved trip shows estimates; any other reverts to scheduled times.
   const isSaved = hasPassengerStop(savedStops);
@@ -75,9 +83,12 @@ export function getTripSummary(
   );
   // An old "Not started" or "Running" may no longer be true.
   const isStatusKnown = progress.updatedAt !== null || isFinalStatus(status);
-  const hasCountdown =
-    status !== 'cancelled' &&
-    (isSaved || !progress.isEstimate || target.kind === 'first');
+  const countdown = formatSummaryCountdown(
+    target,
+    progress,
+    { time, isSaved },
+    now,
+  );
   return {
     route: { id: instance.route.id, code: instance.route.code },
     directionLabel: getDirectionLabel(instance),
@@ -96,10 +107,8 @@ export function getTripSummary(
     clockTime: formatClockTime(time, timeZone),
     relativeDay: formatRelativeDay(time, now, timeZone),
     progressPercent: getProgressPercent(service, target),
-    countdown: hasCountdown
-      ? formatTargetCountdown(target, time, progress.isEstimate, now)
-      : null,
-    note: note ?? (hasCountdown ? null : formatTripLength(service)),
+    countdown,
+    note: note ?? (countdown ? null : formatTripLength(service)),
     updatedAt: isFinalStatus(status) ? null : progress.updatedAt,
   };
 }
@@ -136,25 +145,4 @@ function getProgressPercent({ path }: Service, target: SummaryTarget): number {
     getMetersAtPosition(path, target.position),
   );
   return Math.round(fraction * 100);
-}
-
-function formatTargetCountdown(
-  { kind, callKind, position, toIndex }: SummaryTarget,
-  time: Instant,
-  isEstimate: boolean,
-  now: Instant,
-): string {
-  const stopCount = toIndex - Math.floor(position);
-  if (callKind === 'arrival' && stopCount <= 0) {
-    return isEstimate ? 'Should have arrived' : 'Arrived';
-  }
-  const suffix = kind === 'boarding' ? 'away' : 'to go';
-  return joinMetadata(
-    kind === 'current'
-      ? `leaves ${formatTimeUntil(time, now, 'now')}`
-      : formatTimeUntil(time, now),
-    stopCount > 0 &&
-      kind !== 'first' &&
-      `${formatCount(stopCount, 'stop')} ${suffix}`,
-  );
 }
