@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // The host's zone differs from every operator zone in the tests, so code that
 // reads it fails on every machine. Workers inherit the variable.
 process.env.TZ = 'Asia/Taipei';
@@ -32,6 +34,11 @@ const toolingProject = {
 };
 
 module.exports = {
-  testTimeout: 60000,
+  // With an empty cache, the first test of a worker also transforms lazily loaded modules.
+  testTimeout: 120_000,
+  // The default leaves one core idle, and has no upper limit.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker's heap grows by about 200 MB with each whole-app test file.
+  workerIdleMemoryLimit: '1GB',
   projects: [...['ios', 'android'].map(createAppProject), toolingProject],
 };

@@ -26,6 +26,8 @@ const { width, height } = PHONE_MODELS.regular;
 export const baseConfig: PlaywrightTestConfig = {
   globalSetup: path.join(__dirname, 'servePreview.ts'),
   fullyParallel: true,
+  // The default follows the host's core count, even in a container that may use only 2.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
