@@ -156,14 +156,9 @@ module.exports = [
   { ignores: ['android/', 'ios/', 'coverage/', 'test-results/', 'vendor/'] },
   ...reactNativeConfig.map(includeMtsFiles),
   {
-    files: ['**/*.{ts,tsx}'],
-    rules: {
-      // Allows `const Row = memo(function Row() {})`.
-      '@typescript-eslint/no-shadow': [
-        'warn',
-        { ignoreOnInitialization: true },
-      ],
-    },
+    files: ['**/*.tsx'],
+    // The rule has no option that allows `const Row = memo(function Row() {})`.
+    rules: { '@typescript-eslint/no-shadow': 'off' },
   },
   restrictImports(['index.js', 'src/platform/**'], []),
   restrictImports(['App.tsx'], platformPatterns),
