@@ -169,19 +169,19 @@ describe('rendering', () => {
       trips: [buildHourlyTrip(100)],
       now: '2027-01-14T10:00:00Z',
     });
-    expect(countMountedComponents('TimelineStopRowContent')).toBeLessThan(30);
+    expect(countMountedComponents('TimelineStopRow')).toBeLessThan(30);
   });
 
   test('re-renders no row for a poll that changes no time', async () => {
     const app = await openService({ now: '2027-01-15T10:30:10Z' });
-    const rows = trackRenders('TimelineStopRowContent');
+    const rows = trackRenders('TimelineStopRow');
     await app.advanceTime(POLL_MS);
     expect(rows.countRendered()).toBe(0);
   });
 
   test('re-renders only the row with the countdown when a minute passes', async () => {
     const app = await openService();
-    const rows = trackRenders('TimelineStopRowContent');
+    const rows = trackRenders('TimelineStopRow');
     await app.advanceTime(MINUTE_MS, POLL_MS);
     expect(rows.countRendered()).toBe(1);
   });

@@ -30,7 +30,7 @@ export function DirectCoachGapState({
         <EmptyState
           icon="map-marker-off-outline"
           title="No direct coach between these stops"
-          description="This journey needs a change, or a different stop."
+          description="Try a different start or destination."
           action={chooseAction}
         />
       );

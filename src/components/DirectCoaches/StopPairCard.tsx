@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinSpokenParts } from '../../domain/text/joinText';
 import type { Stop } from '../../domain/timetable/model';
 import { useFontScale, useIsLargeText } from '../../hooks/useFontScale';
+import { FontScaleLimit } from '../../theme/FontScaleLimit';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { IconButton } from '../ui/IconButton';
@@ -18,6 +19,9 @@ interface Props {
 
 const FIELD_LABEL_WIDTH = 38;
 
+/** Above this, a long word no longer fits beside the swap button on a narrow phone. */
+const MAX_FIELD_FONT_SCALE = 1.6;
+
 export function StopPairCard({
   from,
   to,
@@ -28,11 +32,13 @@ export function StopPairCard({
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.card}>
-      <View style={styles.fields}>
-        <StopField label="From" stop={from} onPress={onFromPress} />
-        <View style={styles.divider} />
-        <StopField label="To" stop={to} onPress={onToPress} />
-      </View>
+      <FontScaleLimit maxScale={MAX_FIELD_FONT_SCALE}>
+        <View style={styles.fields}>
+          <StopField label="From" stop={from} onPress={onFromPress} />
+          <View style={styles.divider} />
+          <StopField label="To" stop={to} onPress={onToPress} />
+        </View>
+      </FontScaleLimit>
       <View style={styles.swapCircle}>
         <IconButton
           icon="swap-vertical"

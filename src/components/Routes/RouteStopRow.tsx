@@ -4,6 +4,7 @@ import type { DirectionStop } from '../../domain/routes/directionStops';
 import { formatDirectionStopDetails } from '../../domain/routes/formatRoute';
 import { joinSpokenParts } from '../../domain/text/joinText';
 import type { Stop } from '../../domain/timetable/model';
+import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { PressableSurface } from '../ui/PressableSurface';
@@ -27,6 +28,7 @@ export const RouteStopRow = memo(function RouteStopRow({
   onPress,
 }: Props) {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const { stop } = directionStop;
   const details = formatDirectionStopDetails(directionStop);
   return (
@@ -51,7 +53,9 @@ export const RouteStopRow = memo(function RouteStopRow({
           </ThemedText>
         )}
       </View>
-      <ThemedIcon name="chevron-right" size={22} color="textMuted" />
+      {!isLargeText && (
+        <ThemedIcon name="chevron-right" size={22} color="textMuted" />
+      )}
     </PressableSurface>
   );
 });

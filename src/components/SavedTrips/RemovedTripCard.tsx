@@ -5,7 +5,6 @@ import { formatSavedCall } from '../../domain/savedTrips/savedTripSummary';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from '../ui/cardStyles';
-import { DotBadge } from '../ui/DotBadge';
 import { RouteCodeChip } from '../ui/RouteCodeChip';
 import { ThemedText } from '../ui/ThemedText';
 
@@ -29,7 +28,9 @@ export function RemovedTripCard({ trip }: Props) {
         <ThemedText variant="metadataName" color="textMuted">
           {formatSavedCall(trip, timeZone)}
         </ThemedText>
-        <DotBadge tone="warning" label="No longer in the timetable" />
+        <ThemedText variant="labelStrong" color="warningText">
+          No longer in the timetable
+        </ThemedText>
       </View>
     </View>
   );

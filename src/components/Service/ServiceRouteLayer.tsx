@@ -18,9 +18,7 @@ interface Props {
 }
 
 /** The route line and the stops. They redraw at each stop, not when the vehicle moves between stops. */
-export const ServiceRouteLayer = memo(ServiceRouteLayerContent);
-
-function ServiceRouteLayerContent({
+export const ServiceRouteLayer = memo(function ServiceRouteLayer({
   service: { instance, path, stops },
   passedStopCount,
   reachedStopIndex,
@@ -62,4 +60,4 @@ function ServiceRouteLayerContent({
       })}
     </>
   );
-}
+});

@@ -24,7 +24,7 @@ export function SummaryCall({ summary, layout, isCompact = false }: Props) {
     isCompact || layout === 'stacked' || targetName.length > LONG_NAME_LENGTH;
   const label = (
     <ThemedText variant="sectionLabel" color="onSummaryMuted">
-      {joinMetadata(targetLabel, relativeDay)}
+      {joinMetadata(relativeDay, targetLabel)}
     </ThemedText>
   );
   const name = (
@@ -50,7 +50,7 @@ export function SummaryCall({ summary, layout, isCompact = false }: Props) {
     case 'wide':
       return (
         <View style={styles.row}>
-          <View style={styles.stop}>
+          <View style={styles.text}>
             {label}
             {name}
           </View>
@@ -60,12 +60,12 @@ export function SummaryCall({ summary, layout, isCompact = false }: Props) {
     case 'narrow':
       return (
         <View style={styles.rows}>
-          <View style={[styles.row, styles.wrapping]}>
-            {label}
+          <View style={styles.row}>
+            <View style={styles.text}>{label}</View>
             <SummaryBadge badge={badge} />
           </View>
           <View style={styles.row}>
-            <View style={styles.stop}>{name}</View>
+            <View style={styles.text}>{name}</View>
             {time}
           </View>
         </View>
@@ -89,7 +89,7 @@ const createStyles = ({ colors, space }: Theme) =>
     row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
     rows: { gap: space.xxs },
     wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
-    stop: { flex: 1 },
+    text: { flex: 1 },
     cancelled: {
       color: colors.onSummaryMuted,
       textDecorationLine: 'line-through',

@@ -10,7 +10,7 @@ interface Props {
   summary: TripSummary;
 }
 
-/** The countdown and the note, followed by `children`. */
+/** The countdown, the note and `children`, above the warning. */
 export function SummaryFooter({ summary, children }: PropsWithChildren<Props>) {
   const styles = useThemedStyles(createStyles);
   return (
@@ -21,12 +21,18 @@ export function SummaryFooter({ summary, children }: PropsWithChildren<Props>) {
         </ThemedText>
       ))}
       {children}
+      {summary.warning && (
+        <ThemedText variant="labelStrong" color="accent" style={styles.warning}>
+          {summary.warning}
+        </ThemedText>
+      )}
     </View>
   );
 }
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
+    warning: { width: '100%', paddingTop: space.xs },
     footer: {
       flexDirection: 'row',
       flexWrap: 'wrap',

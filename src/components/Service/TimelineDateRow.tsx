@@ -13,9 +13,10 @@ interface Props {
   routeId: string;
 }
 
-export const TimelineDateRow = memo(TimelineDateRowContent);
-
-function TimelineDateRowContent({ item, routeId }: Props) {
+export const TimelineDateRow = memo(function TimelineDateRow({
+  item,
+  routeId,
+}: Props) {
   const styles = useThemedStyles(createStyles);
   const track = (
     <ServiceTrack
@@ -32,7 +33,7 @@ function TimelineDateRowContent({ item, routeId }: Props) {
       />
     </TimelineRowLayout>
   );
-}
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

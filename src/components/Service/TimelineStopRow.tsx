@@ -16,9 +16,11 @@ interface Props {
   onPress(stopIndex: number): void;
 }
 
-export const TimelineStopRow = memo(TimelineStopRowContent);
-
-function TimelineStopRowContent({ item, routeId, onPress }: Props) {
+export const TimelineStopRow = memo(function TimelineStopRow({
+  item,
+  routeId,
+  onPress,
+}: Props) {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { isPassed, isCancelled, isNext, mark, vehicle } = item;
@@ -84,7 +86,7 @@ function TimelineStopRowContent({ item, routeId, onPress }: Props) {
       </TimelineRowLayout>
     </PressableSurface>
   );
-}
+});
 
 function getDotVariant(item: StopItem) {
   if (item.isPassed || item.isCancelled) {

@@ -10,9 +10,10 @@ interface Props {
   routeId: string;
 }
 
-export const TimelineVehicleRow = memo(TimelineVehicleRowContent);
-
-function TimelineVehicleRowContent({ item, routeId }: Props) {
+export const TimelineVehicleRow = memo(function TimelineVehicleRow({
+  item,
+  routeId,
+}: Props) {
   const track = (
     <ServiceTrack
       routeId={routeId}
@@ -30,4 +31,4 @@ function TimelineVehicleRowContent({ item, routeId }: Props) {
       </TimelineRowLayout>
     </View>
   );
-}
+});

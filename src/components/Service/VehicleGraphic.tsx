@@ -11,9 +11,11 @@ interface Props {
 
 const VIEW_BOX = '-30 -30 60 60';
 
-export const VehicleGraphic = memo(VehicleGraphicContent);
-
-function VehicleGraphicContent({ routeId, isStale, size }: Props) {
+export const VehicleGraphic = memo(function VehicleGraphic({
+  routeId,
+  isStale,
+  size,
+}: Props) {
   const { fill, outline } = useVehicleColors(routeId, isStale);
   return (
     <Svg width={size} height={size} viewBox={VIEW_BOX}>
@@ -37,12 +39,14 @@ function VehicleGraphicContent({ routeId, isStale, size }: Props) {
       </G>
     </Svg>
   );
-}
+});
 
 /** An arrow that points up from the edge of a `VehicleGraphic` of the same size. */
-export const HeadingGraphic = memo(HeadingGraphicContent);
-
-function HeadingGraphicContent({ routeId, isStale, size }: Props) {
+export const HeadingGraphic = memo(function HeadingGraphic({
+  routeId,
+  isStale,
+  size,
+}: Props) {
   const { fill, outline } = useVehicleColors(routeId, isStale);
   return (
     <Svg width={size} height={size} viewBox={VIEW_BOX}>
@@ -55,7 +59,7 @@ function HeadingGraphicContent({ routeId, isStale, size }: Props) {
       />
     </Svg>
   );
-}
+});
 
 function useVehicleColors(routeId: string, isStale: boolean) {
   const { colors } = useTheme();

@@ -14,9 +14,10 @@ interface Props {
 }
 
 /** Covers the route line in grey from the last passed stop to the vehicle, so that the line itself need not redraw. */
-export const VehicleTrail = memo(VehicleTrailContent);
-
-function VehicleTrailContent({ path, position }: Props) {
+export const VehicleTrail = memo(function VehicleTrail({
+  path,
+  position,
+}: Props) {
   const { MapLine } = usePlatformAdapters();
   const { colors } = useTheme();
   const points = listPointsSinceLastStop(path, position);
@@ -31,4 +32,4 @@ function VehicleTrailContent({ path, position }: Props) {
       zIndex={2}
     />
   );
-}
+});

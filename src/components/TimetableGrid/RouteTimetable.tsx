@@ -101,6 +101,7 @@ const createStyles = ({ space }: Theme) =>
     heading: {
       gap: space.sm,
       paddingHorizontal: space.gutter,
-      paddingVertical: space.xs,
+      paddingTop: space.xs,
+      paddingBottom: space.sm,
     },
   });

@@ -23,13 +23,13 @@ const MIN_COLUMN_WIDTH = 120;
 export function StopColumn({ rowLayouts, width, onRowLayout }: Props) {
   const styles = useThemedStyles(createStyles);
   const maxNameScale = clamp(width / MIN_COLUMN_WIDTH, 1, MAX_FONT_SCALE);
-  const paddingTop = rowLayouts[0]?.top;
   return (
-    <View aria-hidden style={[styles.column, { width, paddingTop }]}>
-      {rowLayouts.map(({ row }) => (
+    <View aria-hidden style={[styles.column, { width }]}>
+      {rowLayouts.map(({ row, top }) => (
         <StopCell
           key={row.key}
           row={row}
+          top={top}
           maxNameScale={maxNameScale}
           onRowLayout={onRowLayout}
         />
@@ -40,6 +40,7 @@ export function StopColumn({ rowLayouts, width, onRowLayout }: Props) {
 
 interface StopCellProps extends Pick<Props, 'onRowLayout'> {
   row: GridRow;
+  top: number;
   maxNameScale: number;
 }
 
@@ -47,6 +48,7 @@ const KIND_LABELS = { arrival: 'arr', departure: 'dep' };
 
 const StopCell = memo(function StopCell({
   row,
+  top,
   maxNameScale,
   onRowLayout,
 }: StopCellProps) {
@@ -56,7 +58,7 @@ const StopCell = memo(function StopCell({
     <View
       testID="timetable-stop-cell"
       onLayout={event => onRowLayout(row.key, event.nativeEvent.layout.height)}
-      style={[styles.cell, !isLargeText && styles.inlineCell]}
+      style={[styles.cell, !isLargeText && styles.inlineCell, { top }]}
     >
       {row.kind !== 'departure' && (
         <ThemedText
@@ -68,7 +70,12 @@ const StopCell = memo(function StopCell({
         </ThemedText>
       )}
       {row.kind !== 'call' && (
-        <ThemedText variant="metadata" color="textMuted" style={styles.kind}>
+        <ThemedText
+          variant="metadata"
+          color="textMuted"
+          maxFontSizeMultiplier={maxNameScale}
+          style={styles.kind}
+        >
           {KIND_LABELS[row.kind]}
         </ThemedText>
       )}
@@ -80,6 +87,9 @@ const createStyles = ({ colors, space }: Theme) =>
   StyleSheet.create({
     column: { borderRightWidth: 1, borderRightColor: colors.border },
     cell: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
       minHeight: MIN_ROW_HEIGHT,
       justifyContent: 'center',
       paddingLeft: space.gutter,

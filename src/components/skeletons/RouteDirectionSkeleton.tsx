@@ -2,6 +2,7 @@ import times from 'lodash/times';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
+import { DayPickerSkeleton } from './DayPickerSkeleton';
 import { SkeletonBlock } from './SkeletonBlock';
 import { SkeletonGroup } from './SkeletonGroup';
 
@@ -47,25 +48,6 @@ export function RouteDirectionSkeleton({ variant }: Props) {
   );
 }
 
-function DayPickerSkeleton() {
-  const styles = useThemedStyles(createStyles);
-  return (
-    <>
-      <SkeletonBlock width="40%" height={28} />
-      <View style={styles.chips}>
-        {times(7, dayIndex => (
-          <SkeletonBlock
-            key={dayIndex}
-            width="13%"
-            height={48}
-            borderRadius={12}
-          />
-        ))}
-      </View>
-    </>
-  );
-}
-
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
     group: { gap: space.md, paddingHorizontal: space.gutter },
@@ -75,6 +57,5 @@ const createStyles = ({ space }: Theme) =>
       alignItems: 'center',
       gap: space.md,
     },
-    chips: { flexDirection: 'row', justifyContent: 'space-between' },
     text: { flex: 1, gap: space.sm },
   });

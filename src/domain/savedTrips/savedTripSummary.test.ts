@@ -16,7 +16,7 @@ test('says that the trip no longer calls at a saved stop', () => {
   const service = buildService(buildTrip({ calls: ['A 10:00', 'C 12:00'] }));
   const now = parseFridayTime('09:00');
   const progress = getTripProgress(service, NO_LIVE_DATA, now);
-  expect(getSavedTripSummary(service, progress, trip, now).note).toBe(
+  expect(getSavedTripSummary(service, progress, trip, now).warning).toBe(
     'This coach no longer calls at B',
   );
 });

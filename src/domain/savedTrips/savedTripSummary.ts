@@ -30,7 +30,10 @@ export function getSavedTripSummary(
   const summary = getTripSummary(service, progress, stops, now);
   const removedStop = findRemovedStop(service.instance, trip);
   return removedStop
-    ? { ...summary, note: `This coach no longer calls at ${removedStop.name}` }
+    ? {
+        ...summary,
+        warning: `This coach no longer calls at ${removedStop.name}`,
+      }
     : summary;
 }
 

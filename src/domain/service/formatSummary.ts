@@ -9,6 +9,7 @@ export function formatSpokenSummary(summary: TripSummary): string {
   return joinSpokenParts(
     formatCoachName(route.code),
     summary.directionLabel,
+    summary.warning,
     summary.startText,
     `${summary.targetLabel} ${summary.targetName}`,
     summary.relativeDay,

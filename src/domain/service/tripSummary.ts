@@ -47,6 +47,8 @@ export interface TripSummary {
   /** "in 44 min · 3 stops to go" */
   countdown: string | null;
   note: string | null;
+  /** A change to the timetable that breaks the passenger's plan. */
+  warning?: string;
   /** Null without a current response, and once polling has ended. */
   updatedAt: Instant | null;
 }

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { DirectCoachSearch } from '../../components/DirectCoaches/DirectCoachSearch';
-import { CardListSkeleton } from '../../components/skeletons/CardListSkeleton';
+import { DirectCoachesSkeleton } from '../../components/skeletons/DirectCoachesSkeleton';
 import { TimetableGate } from '../../components/Timetable/TimetableGate';
 import { ScreenLayout } from '../../components/ui/ScreenLayout';
 import type { Ride } from '../../domain/directCoaches/directCoachResult';
@@ -17,9 +17,7 @@ export function DirectCoachesScreen({
   );
   return (
     <ScreenLayout title="Direct coaches" onBack={navigation.goBack}>
-      <TimetableGate
-        skeleton={<CardListSkeleton label="Loading direct coaches" />}
-      >
+      <TimetableGate skeleton={<DirectCoachesSkeleton />}>
         <DirectCoachSearch
           fromStopId={fromStopId}
           toStopId={toStopId}
