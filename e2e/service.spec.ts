@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
+import { HOUR_MS, MINUTE_MS } from '../src/domain/time/durations';
 import { expect, test } from './support/test';
 
 const TRIP_PATH = 'trips/10-0-0900/2027-01-15';
 const POLL_MS = 15_000;
-const MINUTE_MS = 60_000;
 
 function getStopRow(page: Page, name: string) {
   return page.getByRole('button', { name: `${name}, scheduled` });
@@ -64,6 +64,55 @@ test('a passenger shares a trip', async ({ preview, page }) => {
       'Coach 10 is due at Perth Broxden at 10:20 London time on Fri 15 Jan',
     ),
   ]);
+});
+
+test("a passenger shares a stop's arrival offline, without saving the trip", async ({
+  preview,
+  page,
+}) => {
+  await preview.open(TRIP_PATH);
+  await preview.updatePhone({ isOnline: false });
+
+  await getStopRow(page, 'Inchture').click();
+  await page.getByRole('button', { name: 'Share arrival' }).click();
+
+  expect((await preview.getPhoneCalls())?.sharedTexts).toEqual([
+    expect.stringContaining(
+      'Inchture at 10:55 London time on Fri 15 Jan (scheduled time)',
+    ),
+  ]);
+});
+
+test.describe('offline on an overnight trip', () => {
+  test.use({ now: '2027-01-15T21:00:00Z' });
+
+  test.beforeEach(async ({ preview }) => {
+    await preview.open('routes');
+    await preview.updatePhone({ isOnline: false });
+    await preview.openLink('trips/N5-0-2130/2027-01-15?fromSequence=1');
+  });
+
+  test('the list divides the stops at midnight', async ({ page }) => {
+    await expect(
+      page.getByRole('heading', { name: 'Saturday 16 January' }),
+    ).toBeAttached();
+  });
+
+  test('a long stop shows its duration and departure', async ({ page }) => {
+    await expect(page.getByText('15 min stop · leaves 00:45')).toBeAttached();
+  });
+
+  test('the saved trip reopens the next morning at the next stop', async ({
+    preview,
+    page,
+  }) => {
+    await page.getByRole('button', { name: 'Save as my trip' }).click();
+    await preview.advanceTime(11 * HOUR_MS);
+
+    await preview.restartApp();
+
+    await expect(getStopRow(page, 'Milton Keynes Coachway')).toBeInViewport();
+  });
 });
 
 test.describe('on a small phone, late in the trip', () => {

@@ -55,6 +55,39 @@ test('keeps the stop column in view while the trips scroll', async ({
   await expect(page.getByText('Dundee Seagate')).toBeInViewport();
 });
 
+test('steps a week forward and back, offline', async ({ preview, page }) => {
+  await preview.open(TIMETABLE_PATH);
+  await preview.updatePhone({ isOnline: false });
+  const selectedChip = page.getByRole('tab', { selected: true });
+
+  await page.getByRole('button', { name: 'Next week' }).click();
+  await expect(selectedChip).toHaveAccessibleName('Friday 22 January');
+
+  await page.getByRole('button', { name: 'Previous week' }).click();
+  await expect(selectedChip).toHaveAccessibleName('Friday 15 January, today');
+});
+
+test.describe('on a small phone', () => {
+  const { width, height, insets } = PHONE_MODELS.small;
+  test.use({ viewport: { width, height }, insets });
+
+  test('a day chip is 48 points wide', async ({ preview, page }) => {
+    await preview.open(TIMETABLE_PATH);
+
+    const box = await page.getByRole('tab', { selected: true }).boundingBox();
+
+    expect(box?.width).toBe(48);
+  });
+
+  test('the selected day chip is in view', async ({ preview, page }) => {
+    await preview.open(`${TIMETABLE_PATH}?date=2027-01-17`);
+
+    await expect(page.getByRole('tab', { name: /^Sunday/ })).toBeInViewport({
+      ratio: 1,
+    });
+  });
+});
+
 test.describe('on a small phone with 200% text', () => {
   const { width, height, insets } = PHONE_MODELS.small;
   test.use({ viewport: { width, height }, insets, phone: { fontScale: 2 } });
