@@ -58,3 +58,16 @@ test.describe('a stop with one coach a day', () => {
     ).toBeVisible();
   });
 });
+
+test('shows the name in the header once the list has scrolled', async ({
+  preview,
+  page,
+}) => {
+  await preview.open('stops/KIN');
+  await page
+    .getByRole('button', { name: /^Direct coaches/ })
+    .scrollIntoViewIfNeeded();
+  await expect(
+    page.getByRole('heading', { name: 'Kinross Park & Ride' }).first(),
+  ).toBeInViewport();
+});

@@ -139,3 +139,13 @@ test('returns to News on Close', async () => {
   await app.press(getButton('Close'));
   expect(screen.getByRole('heading', { name: 'News' })).toBeOnTheScreen();
 });
+
+test('answers Retry while offline without cached posts', async () => {
+  const app = await renderApp({
+    feed,
+    path: 'news',
+    phone: { isOnline: false },
+  });
+  await app.press(screen.getByRole('button', { name: 'Retry' }));
+  expect(screen.getByText("You're still offline")).toBeOnTheScreen();
+});

@@ -8,6 +8,8 @@ export const lightColors = {
   track: '#F3F4F6',
   trackSelected: '#FFFFFF',
   border: '#E5E7EB',
+  /** Outlines a card on the map, whose shadow is invisible in the dark theme. */
+  floatingBorder: '#E5E7EB',
   /** Lines and dots that are passed or inactive; not for text. */
   inactive: '#9CA3AF',
   ripple: '#9CA3AF40',
@@ -58,6 +60,7 @@ export const darkColors: Colors = {
   track: '#1B2440',
   trackSelected: '#303C63',
   border: '#252F4D',
+  floatingBorder: '#3D476D',
   inactive: '#6B7590',
   textPrimary: '#F3F4F6',
   textSecondary: '#B6BED0',

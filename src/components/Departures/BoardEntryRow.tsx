@@ -44,7 +44,7 @@ export const BoardEntryRow = memo(function BoardEntryRow({
     >
       <View style={[styles.content, !isFirst && styles.divided]}>
         {isStacked && time}
-        <View style={styles.columns}>
+        <View style={[styles.columns, styles.chipGap]}>
           {!isStacked && chip}
           <View style={styles.body}>
             <View style={styles.columns}>
@@ -86,6 +86,7 @@ const createStyles = ({ colors, radius, space }: Theme) =>
     },
     content: { gap: space.xs, paddingVertical: space.md },
     divided: { borderTopWidth: 1, borderColor: colors.border },
-    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+    columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+    chipGap: { gap: 10 },
     body: { flex: 1, gap: 6 },
   });

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The width of "Sched. 00:00", reserved so that names do not wrap again when live times arrive. */
-const SCHEDULED_TIME_WIDTH = 76;
+const SCHEDULED_TIME_WIDTH = 74;
 
 /** The clock time of a departure or an arrival with its day and countdown: a column, or a line with large text. */
 export function BoardEntryTime({ entry, showsScheduledTime }: Props) {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
+import { formatEntryTitles } from '../../domain/departures/formatEntryTitles';
 import type { CallKind } from '../../domain/timetable/stopCalls';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -17,23 +18,18 @@ interface Props {
 /** The destination or origin of a row, with its direction and its status. */
 export function EntryDescription({ entry, kind, titleLeading }: Props) {
   const styles = useThemedStyles(createStyles);
-  const { terminusName, directionLabel } = entry;
-  const isNameRepeated = directionLabel.endsWith(terminusName);
+  const { title, subtitle } = formatEntryTitles(entry, kind);
   return (
     <View style={styles.description}>
       <View style={styles.title}>
         {titleLeading}
         <ThemedText variant="rowTitle" style={styles.name}>
-          {kind === 'arrival' ? `From ${terminusName}` : terminusName}
+          {title}
         </ThemedText>
       </View>
-      {directionLabel !== '' && (
-        <ThemedText
-          variant="metadataName"
-          color="textMuted"
-          numberOfLines={isNameRepeated ? 1 : undefined}
-        >
-          {directionLabel}
+      {subtitle !== '' && (
+        <ThemedText variant="metadataName" color="textMuted">
+          {subtitle}
         </ThemedText>
       )}
       <View style={styles.badges}>
@@ -50,7 +46,8 @@ export function EntryDescription({ entry, kind, titleLeading }: Props) {
 
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
-    description: { flex: 1, gap: space.xxs },
+    // As high as the time column with a countdown, so that the row does not grow when live times arrive.
+    description: { flex: 1, minHeight: 68, gap: space.xxs },
     title: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     name: { flex: 1 },
     badges: {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
-import { classifyDelay, type Punctuality } from '../../domain/live/punctuality';
 import { useIsLargeText } from '../../hooks/useFontScale';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -28,8 +27,8 @@ export function NextDepartureSummary({
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
   const { terminusName, punctuality, lastKnownDelay } = entry;
-  const isStatusVisible = ({ kind }: Punctuality) =>
-    !isBrief || kind === 'late' || kind === 'early';
+  const isStatusVisible =
+    !isBrief || punctuality.kind === 'late' || punctuality.kind === 'early';
   const time = <BoardEntryTime entry={entry} />;
   return (
     <View style={styles.lines}>
@@ -51,7 +50,7 @@ export function NextDepartureSummary({
                 {terminusName}
               </ThemedText>
             </View>
-            {isStatusVisible(punctuality) && (
+            {isStatusVisible && (
               <View style={styles.status}>
                 <DepartureStatusBadge punctuality={punctuality} />
               </View>
@@ -60,10 +59,7 @@ export function NextDepartureSummary({
         </View>
         {!isLargeText && time}
       </View>
-      {lastKnownDelay &&
-        isStatusVisible(classifyDelay(lastKnownDelay.delayMs)) && (
-          <LastKnownDelayNote delay={lastKnownDelay} />
-        )}
+      {lastKnownDelay && <LastKnownDelayNote delay={lastKnownDelay} />}
     </View>
   );
 }

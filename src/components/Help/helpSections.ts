@@ -36,7 +36,7 @@ export const HELP_SECTIONS = [
     title: 'Meeting someone',
     paragraphs: [
       'Open the stop and choose *Arrivals*. A late coach stays on the list with its expected time. If it has no live time, look under *Due earlier, not confirmed*, where it stays for 3 hours.',
-      'If someone is meeting you, tap the share button while following your coach. The message gives the time and any delay, and they don’t need Waypost to read it.',
+      'If someone is meeting you, tap the share button while following your coach, or tap a stop and choose *Share arrival*. The message gives the time and any delay, and they don’t need Waypost to read it.',
     ],
   },
   {

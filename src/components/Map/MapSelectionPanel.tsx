@@ -58,7 +58,7 @@ const createStyles = ({ colors, floatingShadow, radius, space }: Theme) =>
     surface: {
       flexShrink: 1,
       borderWidth: 1,
-      borderColor: colors.border,
+      borderColor: colors.floatingBorder,
       borderRadius: radius.summary,
       backgroundColor: colors.surface,
       boxShadow: floatingShadow,

@@ -4,6 +4,7 @@ import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { FullScreenState } from '../ui/FullScreenState';
 import { MessageBanner } from '../ui/MessageBanner';
+import { showStillOfflineNotice } from '../ui/showNotice';
 
 interface Props {
   problem: PostsProblem;
@@ -46,7 +47,11 @@ export function NewsUnavailableState({ problem, isRetrying, onRetry }: Props) {
           ? 'News loads as soon as you have a connection.'
           : 'Check your connection, then try again.'
       }
-      action={{ label: 'Retry', isBusy: isRetrying, onPress: onRetry }}
+      action={{
+        label: 'Retry',
+        isBusy: isRetrying,
+        onPress: isOffline ? showStillOfflineNotice : onRetry,
+      }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { isStopServed } from '../../domain/stops/nearestStops';
 import type { Stop } from '../../domain/timetable/model';
 import type { CallKind } from '../../domain/timetable/stopCalls';
@@ -9,30 +9,26 @@ import { useManualRefresh } from '../../hooks/useManualRefresh';
 import type { Theme } from '../../theme/theme';
 import { useTheme, useThemedStyles } from '../../theme/ThemeContext';
 import { BoardEntryRow } from '../Departures/BoardEntryRow';
-import { LiveStatusBanner } from '../Live/LiveStatusBanner';
-import { SegmentedControl } from '../ui/SegmentedControl';
-import { TimeZoneNote } from '../ui/TimeZoneNote';
 import { BoardEmptyState } from './BoardEmptyState';
 import type { BoardItem } from './boardItems';
 import { BoardSectionLabel } from './BoardSectionLabel';
 import { EarlierCoachesToggle } from './EarlierCoachesToggle';
+import { StopBoardHeader } from './StopBoardHeader';
 import { StopShortcuts } from './StopShortcuts';
-import { StopSummary } from './StopSummary';
 import { TimetableChooserSheet } from './TimetableChooserSheet';
 import { useStopBoard } from './useStopBoard';
 import { useOpenBoardEntry, useTimetableChooser } from './useStopNavigation';
 
 interface Props {
   stop: Stop;
+  onNameHiddenChange(isNameHidden: boolean): void;
 }
 
-const SEGMENTS = [
-  { value: 'departure', label: 'Departures' },
-  { value: 'arrival', label: 'Arrivals' },
-] as const;
+/** The scroll offset at which the first line of the stop's name has left the list. */
+const NAME_HIDDEN_OFFSET = 30;
 
 /** The whole page is one virtualized list, since a busy stop has hundreds of rows. */
-export function StopBoard({ stop }: Props) {
+export function StopBoard({ stop, onNameHiddenChange }: Props) {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const paddingBottom = useBottomPadding();
@@ -96,24 +92,20 @@ export function StopBoard({ stop }: Props) {
         getItemType={item => item.type}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.content, paddingBottom }}
+        onScroll={({ nativeEvent }) =>
+          onNameHiddenChange(nativeEvent.contentOffset.y > NAME_HIDDEN_OFFSET)
+        }
         refreshControl={
           <RefreshControl {...manualRefresh} tintColor={colors.textMuted} />
         }
         ListHeaderComponent={
-          <View style={styles.header}>
-            <StopSummary stop={stop} />
-            {isServed && (
-              <>
-                <SegmentedControl<CallKind>
-                  segments={SEGMENTS}
-                  selectedValue={kind}
-                  onSelect={setSelectedKind}
-                />
-                <LiveStatusBanner banner={banner} onRetry={refresh} />
-                <TimeZoneNote />
-              </>
-            )}
-          </View>
+          <StopBoardHeader
+            stop={stop}
+            kind={kind}
+            banner={banner}
+            onSelectKind={setSelectedKind}
+            onRetry={refresh}
+          />
         }
         ListFooterComponent={
           isServed ? (
@@ -140,5 +132,4 @@ export function StopBoard({ stop }: Props) {
 const createStyles = ({ space }: Theme) =>
   StyleSheet.create({
     content: { paddingHorizontal: space.gutter },
-    header: { gap: space.md },
   });

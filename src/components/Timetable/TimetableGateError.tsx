@@ -2,7 +2,7 @@ import type { FeedError } from '../../domain/feed/feedError';
 import type { RefreshError } from '../../persistence/timetable/timetableState';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { FullScreenState } from '../ui/FullScreenState';
-import { showNotice } from '../ui/showNotice';
+import { showStillOfflineNotice } from '../ui/showNotice';
 
 interface Props {
   error: RefreshError;
@@ -11,9 +11,8 @@ interface Props {
 
 export function TimetableGateError({ error, onRetry }: Props) {
   function retryDownload() {
-    // Offline, a retry changes nothing on screen.
     if (error.kind === 'offline') {
-      showNotice({ title: "You're still offline" });
+      showStillOfflineNotice();
     }
     onRetry();
   }
@@ -32,8 +31,7 @@ function describeError(error: RefreshError): EmptyStateProps {
       return {
         icon: 'wifi-off',
         title: 'Connect to get the timetable',
-        description:
-          'Waypost needs a connection to download stops and times. After that, they work offline.',
+        description: 'Stops and times download once, then work offline.',
       };
     case 'storage':
       return {

@@ -51,6 +51,9 @@ const createStyles = ({ colors, floatingShadow, radius, space }: Theme) =>
       alignItems: 'center',
       marginHorizontal: space.md,
       paddingRight: space.xs,
+      // Separates the notice from a summary card of the same color.
+      borderWidth: 2,
+      borderColor: colors.background,
       borderRadius: radius.card,
       backgroundColor: colors.primary,
       boxShadow: floatingShadow,

@@ -8,6 +8,7 @@ import { ThemedText } from './ThemedText';
 
 export interface ScreenHeaderProps {
   title: string;
+  titleEllipsizeMode?: 'head' | 'tail';
   /** Shows the Back button. */
   onBack?(): void;
   /** A control at the trailing edge. */
@@ -16,7 +17,12 @@ export interface ScreenHeaderProps {
 
 export const SCREEN_HEADER_HEIGHT = 52;
 
-export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  titleEllipsizeMode,
+  onBack,
+  action,
+}: ScreenHeaderProps) {
   const styles = useThemedStyles(createStyles);
   return (
     <View style={styles.header}>
@@ -34,8 +40,7 @@ export function ScreenHeader({ title, onBack, action }: ScreenHeaderProps) {
         role="heading"
         variant="header"
         numberOfLines={1}
-        // The end of a host name is the part that identifies its owner.
-        ellipsizeMode="head"
+        ellipsizeMode={titleEllipsizeMode}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.title}
       >

@@ -60,3 +60,8 @@ export function reportWriteResult(result: WriteResult): boolean {
   }
   return result === 'saved';
 }
+
+/** Answers a retry while offline, which changes nothing else on screen. */
+export function showStillOfflineNotice(): void {
+  showNotice({ title: "You're still offline" });
+}

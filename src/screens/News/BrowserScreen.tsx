@@ -22,6 +22,8 @@ export function BrowserScreen({
   return (
     <ScreenLayout
       title={getHostName(page.url) ?? ''}
+      // The end of a host name is the part that identifies its owner.
+      titleEllipsizeMode="head"
       onBack={page.canGoBack ? page.goBack : navigation.goBack}
       action={
         <IconButton icon="close" label="Close" onPress={navigation.goBack} />

@@ -2,8 +2,8 @@ import times from 'lodash/times';
 import { StyleSheet, View } from 'react-native';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
-import { SkeletonBlock } from '../skeletons/SkeletonBlock';
-import { SkeletonGroup } from '../skeletons/SkeletonGroup';
+import { SkeletonBlock } from './SkeletonBlock';
+import { SkeletonGroup } from './SkeletonGroup';
 import { createCardStyles } from '../ui/cardStyles';
 
 const ROW_COUNT = 4;
