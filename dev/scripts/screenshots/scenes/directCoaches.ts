@@ -37,7 +37,9 @@ export const scenes: Scene[] = [
       await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('direct-coaches');
-      await page.getByLabel('Loading direct coaches').waitFor();
+      await page
+        .getByRole('progressbar', { name: 'Loading direct coaches' })
+        .waitFor();
     },
   },
   {

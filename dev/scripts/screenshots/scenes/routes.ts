@@ -46,7 +46,7 @@ export const scenes: Scene[] = [
       await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('routes');
-      await page.getByLabel('Loading routes').waitFor();
+      await page.getByRole('progressbar', { name: 'Loading routes' }).waitFor();
     },
   },
   {
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
       await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('routes/10-v3/0');
-      await page.getByLabel('Loading stops').waitFor();
+      await page.getByRole('progressbar', { name: 'Loading stops' }).waitFor();
     },
   },
 ];

@@ -83,7 +83,9 @@ export const scenes: Scene[] = [
       await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open(TRIP_PATH);
-      await page.getByLabel('Loading the trip').waitFor();
+      await page
+        .getByRole('progressbar', { name: 'Loading the trip' })
+        .waitFor();
     },
   },
   {

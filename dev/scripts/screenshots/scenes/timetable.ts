@@ -56,7 +56,9 @@ export const scenes: Scene[] = [
       await suspendTimeouts(page);
       preview.server.setSwitches({ trips: { isHanging: true } });
       await preview.open('routes/10-v3/0/timetable');
-      await page.getByLabel('Loading timetable').waitFor();
+      await page
+        .getByRole('progressbar', { name: 'Loading timetable' })
+        .waitFor();
     },
   },
 ];
