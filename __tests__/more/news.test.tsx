@@ -141,11 +141,7 @@ test('returns to News on Close', async () => {
 });
 
 test('answers Retry while offline without cached posts', async () => {
-  const app = await renderApp({
-    feed,
-    path: 'news',
-    phone: { isOnline: false },
-  });
-  await app.press(screen.getByRole('button', { name: 'Retry' }));
+  const app = await renderNews({ phone: { isOnline: false } });
+  await app.press(getButton('Retry'));
   expect(screen.getByText("You're still offline")).toBeOnTheScreen();
 });
