@@ -113,6 +113,14 @@ test("opens a stop's details from its sheet", async () => {
   expect(screen.getByRole('tab', { name: 'Departures' })).toBeOnTheScreen();
 });
 
+test('with large text, shows the status badge in the compact summary', async () => {
+  await openService({
+    phone: { fontScale: 2 },
+    switches: { delaySeconds: 300 },
+  });
+  expect(screen.getByText('Late · 5 min')).toBeOnTheScreen();
+});
+
 test('with large text, opens the full summary from the compact one', async () => {
   const app = await openService({ phone: { fontScale: 2 } });
   await app.press(getButton(/^Coach R1, To C/));

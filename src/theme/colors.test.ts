@@ -44,6 +44,8 @@ const TEXT_AND_FILL_PAIRS = [
   ['onPrimary', 'primary'],
   ['onSummary', 'summaryBackground'],
   ['onSummaryMuted', 'summaryBackground'],
+  ['accent', 'summaryBackground'],
+  ['warningText', 'surfaceMuted'],
   ['onMapControl', 'mapControl'],
   ['onAccent', 'accent'],
   ['onDestructive', 'destructive'],
