@@ -8,13 +8,11 @@ import {
   countMountedComponents,
   trackRenders,
 } from '../../dev/testing/trackRenders';
-import { getButton, renderFavorites } from './renderFavorites';
+import { countRequests } from '../../dev/testing/countRequests';
+import { getButton } from '../../dev/testing/screenQueries';
+import { renderFavorites } from './renderFavorites';
 
 const DAY_MS = 86_400_000;
-
-const countDepartureRequests = app =>
-  app.server.requests.filter(({ resource }) => resource === 'departures')
-    .length;
 
 const buildFeedWithX = (name = 'X') =>
   buildFeed({
@@ -97,7 +95,7 @@ test('requests live times on a pull, which only iOS offers', async () => {
   await app.perform(() =>
     screen.UNSAFE_queryByType(RefreshControl)?.props.onRefresh(),
   );
-  expect(countDepartureRequests(app)).toBe(Platform.OS === 'ios' ? 2 : 1);
+  expect(countRequests(app, 'departures')).toBe(Platform.OS === 'ios' ? 2 : 1);
 });
 
 test('clears the one error banner on Retry', async () => {
@@ -159,20 +157,20 @@ test('has at most 4 requests in flight', async () => {
     prepare: ({ server }) =>
       server.setSwitches({ departures: { isHanging: true } }),
   });
-  expect(countDepartureRequests(app)).toBe(4);
+  expect(countRequests(app, 'departures')).toBe(4);
 });
 
 test('requests each stop once per 30 seconds', async () => {
   const app = await renderFavorites(['A', 'B']);
   await app.advanceTime(61_000);
-  expect(countDepartureRequests(app)).toBe(6);
+  expect(countRequests(app, 'departures')).toBe(6);
 });
 
 test('sends no request while another tab is visible', async () => {
   const app = await renderFavorites(['A']);
   await app.press(screen.getByRole('tab', { name: 'More' }));
   await app.advanceTime(120_000);
-  expect(countDepartureRequests(app)).toBe(1);
+  expect(countRequests(app, 'departures')).toBe(1);
 });
 
 test('re-renders no row for a poll with unchanged data', async () => {

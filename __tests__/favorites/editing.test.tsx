@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getButton, listRowNames, renderFavorites } from './renderFavorites';
+import { getButton } from '../../dev/testing/screenQueries';
+import { listRowNames, renderFavorites } from './renderFavorites';
 
 const performRowAction = (app, name, actionName) =>
   app.perform(() =>

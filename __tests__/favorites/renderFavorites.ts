@@ -17,8 +17,6 @@ export function renderFavorites(stopIds, options = {}) {
   });
 }
 
-export const getButton = name => screen.getByRole('button', { name });
-
 /** Returns the one-letter stop names of the rows, from top to bottom. */
 export function listRowNames() {
   return screen

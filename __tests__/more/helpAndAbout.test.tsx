@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { T1 } from '../../dev/fixtures/sampleTrips';
 import { renderApp } from '../../dev/testing/renderApp';
+import { getButton } from '../../dev/testing/screenQueries';
 
 const feed = buildFeed({ trips: [T1] });
-const getButton = name => screen.getByRole('button', { name });
 
 test('reveals a help section when its title is pressed', async () => {
   const app = await renderApp({ feed, path: 'help' });

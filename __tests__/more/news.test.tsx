@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFeed } from '../../dev/fixtures/buildFeed';
 import { T1 } from '../../dev/fixtures/sampleTrips';
 import { renderApp } from '../../dev/testing/renderApp';
+import { getButton } from '../../dev/testing/screenQueries';
 import {
   getWebViewGoBackCount,
   getWebViewProps,
@@ -20,7 +21,6 @@ const NEWER_POST = {
   url: 'https://social.example/@operator/2',
 };
 
-const getButton = name => screen.getByRole('button', { name });
 const failPosts = ({ server }) =>
   server.setSwitches({ posts: { errorStatus: 500 } });
 

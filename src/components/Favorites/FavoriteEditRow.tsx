@@ -5,7 +5,7 @@ import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { createCardStyles } from '../ui/cardStyles';
 import { IconButton } from '../ui/IconButton';
-import { ThemedText } from '../ui/ThemedText';
+import { FavoriteName } from './FavoriteName';
 import { useFavoriteActions } from './useFavoriteActions';
 
 interface Props {
@@ -26,12 +26,7 @@ export function FavoriteEditRow({ item, index, isLast }: Props) {
       style={[cardStyles.outlined, styles.card, isLargeText && styles.stacked]}
     >
       <View style={styles.text}>
-        <ThemedText variant="rowTitle">{name}</ThemedText>
-        {details !== '' && (
-          <ThemedText variant="metadata" color="textMuted">
-            {details}
-          </ThemedText>
-        )}
+        <FavoriteName name={name} details={details} />
       </View>
       <View style={styles.buttons}>
         <IconButton

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, type PressableProps } from 'react-native';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { BoardEntry } from '../../domain/departures/boardEntry';
 import { formatSpokenEntry } from '../../domain/departures/formatBoardEntry';
@@ -10,6 +10,7 @@ import { NextDepartureSummary } from '../Departures/NextDepartureSummary';
 import { NextDepartureSkeleton } from '../skeletons/NextDepartureSkeleton';
 import { PressableSurface } from '../ui/PressableSurface';
 import { ThemedText } from '../ui/ThemedText';
+import { FavoriteName } from './FavoriteName';
 
 export type SummaryHandlers = Pick<
   PressableProps,
@@ -38,16 +39,7 @@ export const FavoriteSummary = memo(function FavoriteSummary({
   const spokenContent = isText
     ? content
     : content && formatSpokenEntry(content, 'departure', timeZone);
-  const heading = (
-    <View>
-      <ThemedText variant="rowTitle">{name}</ThemedText>
-      {details !== '' && (
-        <ThemedText variant="metadata" color="textMuted">
-          {details}
-        </ThemedText>
-      )}
-    </View>
-  );
+  const heading = <FavoriteName name={name} details={details} />;
   return (
     <PressableSurface
       aria-label={joinSpokenParts(name, details, spokenContent)}
