@@ -3,7 +3,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import type { LiveFeed } from '../api/liveFeed';
 import { useLiveFeedContext } from '../contexts/LiveFeedContext';
 import { usePlatformAdapters } from '../contexts/PlatformAdaptersContext';
@@ -99,10 +99,19 @@ export function useLiveQueries<Id, Data>(
     }
   }, [isEnabled, queryClient, resource]);
 
+  const recorded = useRef({
+    timetable,
+    responses: [] as LiveQueries<Data>['responses'],
+  });
+
   // A layout effect, so that no frame shows a response without its cancellation.
   useLayoutEffect(() => {
+    const previous = recorded.current;
+    recorded.current = { timetable, responses: result.responses };
+    const isRecorded = (response: LiveResponse<Data>) =>
+      previous.timetable === timetable && previous.responses.includes(response);
     const observations = result.responses.flatMap((response, index) =>
-      timetable && response
+      timetable && response && !isRecorded(response)
         ? resource.listObservations(timetable, response, getItem(ids, index))
         : [],
     );

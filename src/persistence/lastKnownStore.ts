@@ -1,9 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
+import size from 'lodash/size';
 import { boolean, number, object } from 'yup';
 import {
+  hasSignificantChange,
   mergeObservations,
-  summarizeLastKnownTrips,
   type LastKnownTrips,
   type TripObservation,
 } from '../domain/live/lastKnown';
@@ -56,7 +57,6 @@ export function createLastKnownStore(
 ): LastKnownStore {
   const listeners = new Set<() => void>();
   let trips = storedTrips.getValue();
-  let storedSummary = summarizeLastKnownTrips(trips);
   return {
     getValue: () => trips,
     subscribe(listener) {
@@ -69,9 +69,13 @@ export function createLastKnownStore(
         return;
       }
       trips = merged;
-      const summary = summarizeLastKnownTrips(trips);
-      if (!isEqual(summary, storedSummary)) {
-        storedSummary = summary;
+      const stored = storedTrips.getValue();
+      const needsWrite =
+        size(stored) !== size(merged) ||
+        observations.some(({ tripInstanceKey: key }) =>
+          hasSignificantChange(stored[key], merged[key]),
+        );
+      if (needsWrite) {
         storedTrips.setValue(trips);
       }
       listeners.forEach(listener => listener());

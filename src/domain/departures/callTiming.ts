@@ -1,5 +1,9 @@
 import { getDisplayedTime, type CallTime } from '../live/callTime';
-import type { LastKnownDelay, LastKnownTrips } from '../live/lastKnown';
+import {
+  getDelayExtremesMs,
+  type LastKnownDelay,
+  type LastKnownTrips,
+} from '../live/lastKnown';
 import { MAX_LIVE_AGE_MS } from '../live/liveResponse';
 import type { Instant } from '../time/calendar';
 import { HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -43,9 +47,7 @@ export function widenRangeByDelays(
   lastKnownTrips: LastKnownTrips,
   otherDelaysMs: number[] = [],
 ): TimeRange {
-  const delaysMs = Object.values(lastKnownTrips)
-    .map(trip => trip.delay?.delayMs ?? 0)
-    .concat(otherDelaysMs);
+  const delaysMs = getDelayExtremesMs(lastKnownTrips).concat(otherDelaysMs);
   return {
     from: range.from - GRACE_PERIOD_MS - Math.max(0, ...delaysMs),
     to: range.to - Math.min(0, ...delaysMs),

@@ -1,4 +1,5 @@
-import mapValues from 'lodash/mapValues';
+import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
 import pickBy from 'lodash/pickBy';
 import type { Instant } from '../time/calendar';
 import { isObservedLater } from './liveResponse';
@@ -62,14 +63,32 @@ export function mergeObservations(
   return pickBy(merged, trip => trip.expiresAt > now);
 }
 
-/** Returns the fields whose change requires a write: not timestamps or seconds of delay. */
-export function summarizeLastKnownTrips(trips: LastKnownTrips) {
-  return mapValues(trips, ({ isCancelled, delay, reachedStopCount }) => ({
-    isCancelled,
-    punctuality: classifyDelay(delay?.delayMs ?? null),
-    reachedStopCount,
-  }));
+/** True for a change that requires a write: not one of timestamps or seconds of delay. */
+export function hasSignificantChange(
+  previous: LastKnownTrip | undefined,
+  next: LastKnownTrip | undefined,
+): boolean {
+  return !isEqual(
+    previous && summarizeTrip(previous),
+    next && summarizeTrip(next),
+  );
 }
+
+function summarizeTrip({
+  isCancelled,
+  delay,
+  reachedStopCount,
+}: LastKnownTrip) {
+  const punctuality = classifyDelay(delay?.delayMs ?? null);
+  return { isCancelled, punctuality, reachedStopCount };
+}
+
+/** Returns the largest and the smallest delay. Memoized, since every row asks each second. */
+export const getDelayExtremesMs = memoize((trips: LastKnownTrips) => {
+  const delaysMs = Object.values(trips).map(trip => trip.delay?.delayMs ?? 0);
+  return [Math.max(0, ...delaysMs), Math.min(0, ...delaysMs)];
+});
+getDelayExtremesMs.cache = new WeakMap();
 
 function hasInformation(observation: TripObservation): boolean {
   const { isCancelled, delayMs, reachedStopCount } = observation;

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { DAY_MS, MINUTE_MS } from './durations';
 import { moment } from './zonedMoment';
 
@@ -40,11 +41,7 @@ export function getUtcOffsetMinutes(
   instant: Instant,
   timeZone: string,
 ): number {
-  const zone = moment.tz.zone(timeZone);
-  if (!zone) {
-    throw new Error(`timeZone "${timeZone}" is not an IANA time zone`);
-  }
-  return 0 - zone.utcOffset(instant);
+  return 0 - getZone(timeZone).utcOffset(instant);
 }
 
 /** Returns the calendar date in `timeZone` at `instant`. */
@@ -60,5 +57,19 @@ export function getStartOfDate(date: IsoDate, timeZone: string): Instant {
 }
 
 function getUtcDate(instant: Instant): IsoDate {
-  return new Date(instant).toISOString().slice(0, 10);
+  return formatEpochDay(Math.floor(instant / DAY_MS));
 }
+
+// Both are memoized because every row calls them on each clock tick.
+
+const formatEpochDay = memoize((epochDay: number): IsoDate =>
+  new Date(epochDay * DAY_MS).toISOString().slice(0, 10),
+);
+
+const getZone = memoize((timeZone: string) => {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) {
+    throw new Error(`timeZone "${timeZone}" is not an IANA time zone`);
+  }
+  return zone;
+});

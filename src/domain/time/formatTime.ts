@@ -11,7 +11,12 @@ import { moment } from './zonedMoment';
 /** Returns "09:05". Avoids moment's formatter, since lists call it per cell. */
 export function formatClockTime(instant: Instant, timeZone: string): string {
   const offsetMs = getUtcOffsetMinutes(instant, timeZone) * MINUTE_MS;
-  return new Date(instant + offsetMs).toISOString().slice(11, 16);
+  const wallClock = new Date(instant + offsetMs);
+  return `${padDigits(wallClock.getUTCHours())}:${padDigits(wallClock.getUTCMinutes())}`;
+}
+
+function padDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }
 
 /** Returns "Fri 15 Jan". */
