@@ -26,7 +26,7 @@ interface Props {
 /** The vertical distance after which a pan is a drag, so that swipes reach the row. */
 const DRAG_ACTIVATION_DISTANCE = 20;
 
-/** On Android a refresh control blocks this list's scrolling (react-native-draggable-flatlist issue 578). */
+/** On Android a refresh control blocks this list's scrolling, a known bug in the library. */
 const CAN_PULL_TO_REFRESH = Platform.OS === 'ios';
 
 export function FavoriteList({

@@ -55,6 +55,11 @@ describe('a trip that is not saved', () => {
     expect(getSummary(live, '12:30').startText).toBe(`Starts 10:00 · ${word}`);
   });
 
+  test('keeps an old "Running" until the trip is due to end', () => {
+    const live = { ...lateData, isCurrent: false };
+    expect(getSummary(live, '11:30').startText).toBe('Starts 10:00 · Running');
+  });
+
   test('counts down to the next stop', () => {
     expect(getSummary(lateData, '10:35')).toMatchObject({
       startText: 'Starts 10:00 · Running',

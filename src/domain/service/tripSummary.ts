@@ -83,8 +83,6 @@ export function getTripSummary(
     isSaved && progress.isEstimate,
     timeZone,
   );
-  // An old "Not started" or "Running" may no longer be true.
-  const isStatusKnown = progress.updatedAt !== null || isFinalStatus(status);
   const countdown = formatSummaryCountdown(
     target,
     progress,
@@ -96,7 +94,7 @@ export function getTripSummary(
     directionLabel: getDirectionLabel(instance),
     startText: formatTripStart(
       getScheduledDeparture(instance, 0),
-      isStatusKnown ? status : null,
+      isStatusStillTrue(progress) ? status : null,
       now,
       timeZone,
     ),
@@ -147,4 +145,12 @@ function getProgressPercent({ path }: Service, target: SummaryTarget): number {
     getMetersAtPosition(path, target.position),
   );
   return Math.round(fraction * 100);
+}
+
+/** Without a current response, "Not started" is in doubt, and "Running" once the trip is due to end. */
+function isStatusStillTrue(progress: TripProgress): boolean {
+  const { status, updatedAt, estimatedPosition, stopTimes } = progress;
+  const isEnRoute =
+    status === 'running' && estimatedPosition < stopTimes.length - 1;
+  return updatedAt !== null || isFinalStatus(status) || isEnRoute;
 }
