@@ -105,3 +105,11 @@ test('re-renders no card for a poll with unchanged data', async () => {
 
   expect(cardRenders.countRendered()).toBe(0);
 });
+
+test('omits the last known note of a coach that was on time', async () => {
+  const app = await renderResults([T1]);
+
+  await app.updatePhone({ isOnline: false });
+
+  expect(screen.queryByText(/Last known/)).toBeNull();
+});

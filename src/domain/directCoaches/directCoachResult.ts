@@ -59,7 +59,7 @@ export function createDirectCoachResult(
     fromSequence: getItem(call.pattern.sequences, call.stopIndex),
     toSequence: getItem(call.pattern.sequences, toStopIndex),
   };
-  const { punctuality } = getTimingFields(coach, now, timeZone);
+  const timing = getTimingFields(coach, now, timeZone);
   return {
     key: `${ride.fromSequence}/${getTripInstanceKey(ride)}`,
     ride,
@@ -69,14 +69,13 @@ export function createDirectCoachResult(
     durationMinutes: (arrival - scheduled) / MINUTE_MS,
     intermediateStopCount: toStopIndex - call.stopIndex - 1,
     isLastCoach,
-    punctuality,
-    liveNote: formatLiveNote(coach, punctuality, timeZone),
+    punctuality: timing.punctuality,
+    liveNote: formatLiveNote(timing, timeZone),
   };
 }
 
 function formatLiveNote(
-  { expected, lastKnownDelay }: DirectCoach,
-  punctuality: Punctuality,
+  { expected, lastKnownDelay, punctuality }: ReturnType<typeof getTimingFields>,
   timeZone: string,
 ): string | null {
   if (expected !== null && punctuality.kind !== 'onTime') {
