@@ -1,8 +1,7 @@
-import { useSyncExternalStore } from 'react';
 import { usePersistentValue } from '../contexts/PersistentValuesContext';
 import { hasFavorite, type Favorite } from '../domain/favorites/favorites';
 import { favoritesDefinition } from '../persistence/favoritesDefinition';
-import { useObservedValue } from './useObservedValue';
+import { useObservedSelector, useObservedValue } from './useObservedValue';
 
 export function useFavorites(): Favorite[] {
   return useObservedValue(usePersistentValue(favoritesDefinition));
@@ -10,6 +9,8 @@ export function useFavorites(): Favorite[] {
 
 /** Re-renders the caller only when this stop's state changes. */
 export function useIsFavorite(stopId: string): boolean {
-  const { subscribe, getValue } = usePersistentValue(favoritesDefinition);
-  return useSyncExternalStore(subscribe, () => hasFavorite(getValue(), stopId));
+  return useObservedSelector(
+    usePersistentValue(favoritesDefinition),
+    favorites => hasFavorite(favorites, stopId),
+  );
 }

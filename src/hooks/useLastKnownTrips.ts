@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from 'react';
 import { useLiveFeedContext } from '../contexts/LiveFeedContext';
 import type { LastKnownTrip, LastKnownTrips } from '../domain/live/lastKnown';
-import { useObservedValue } from './useObservedValue';
+import { useObservedSelector, useObservedValue } from './useObservedValue';
 
 export function useLastKnownTrips(): LastKnownTrips {
   return useObservedValue(useLiveFeedContext().lastKnownStore);
@@ -10,6 +9,6 @@ export function useLastKnownTrips(): LastKnownTrips {
 export function useLastKnownTrip(
   tripInstanceKey: string,
 ): LastKnownTrip | undefined {
-  const { subscribe, getValue } = useLiveFeedContext().lastKnownStore;
-  return useSyncExternalStore(subscribe, () => getValue()[tripInstanceKey]);
+  const { lastKnownStore } = useLiveFeedContext();
+  return useObservedSelector(lastKnownStore, trips => trips[tripInstanceKey]);
 }

@@ -1,18 +1,19 @@
-import { useSyncExternalStore } from 'react';
 import { usePersistentValue } from '../contexts/PersistentValuesContext';
 import type { ReminderRecords } from '../domain/savedTrips/reminderChanges';
 import type { SavedTrip } from '../domain/savedTrips/savedTrip';
 import { reminderRecordsDefinition } from '../persistence/reminderRecordsDefinition';
 import { savedTripsDefinition } from '../persistence/savedTripsDefinition';
-import { useObservedValue } from './useObservedValue';
+import { useObservedSelector, useObservedValue } from './useObservedValue';
 
 export function useSavedTrips(): SavedTrip[] {
   return useObservedValue(usePersistentValue(savedTripsDefinition));
 }
 
 export function useSavedTripCount(): number {
-  const { subscribe, getValue } = usePersistentValue(savedTripsDefinition);
-  return useSyncExternalStore(subscribe, () => getValue().length);
+  return useObservedSelector(
+    usePersistentValue(savedTripsDefinition),
+    trips => trips.length,
+  );
 }
 
 export function useReminderRecords(): ReminderRecords {

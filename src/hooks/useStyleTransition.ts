@@ -7,7 +7,7 @@ const TRANSITION_DURATION_MS = 200;
 
 /** Returns the style that animates changes of `property` on a Reanimated view. */
 export function useStyleTransition(
-  property: 'left' | 'width' | 'height' | 'opacity' | 'transform',
+  property: 'left' | 'width' | 'height',
 ): CSSTransitionProperties {
   const isMotionReduced = useReducedMotion();
   return {
