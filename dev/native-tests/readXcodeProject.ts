@@ -23,7 +23,7 @@ interface Reference {
 }
 
 /** The parser keeps the quotes and escapes of a quoted string. */
-function unquote(text: string): string {
+function removeQuotes(text: string): string {
   return text.startsWith('"') ? JSON.parse(text) : text;
 }
 
@@ -55,7 +55,7 @@ export function readXcodeProject() {
     );
     return path.resolve(
       parentId ? getFilePath(parentId) : resolvePath('ios'),
-      unquote(getObject(id).path ?? ''),
+      removeQuotes(getObject(id).path ?? ''),
     );
   }
 
@@ -71,7 +71,7 @@ export function readXcodeProject() {
     ),
     buildPhases: target.buildPhases.map(({ value, comment }) => ({
       name: comment,
-      script: unquote(getObject(value).shellScript ?? ''),
+      script: removeQuotes(getObject(value).shellScript ?? ''),
     })),
     targetSettings: listConfigurations(target).map(
       configuration => configuration.buildSettings,

@@ -3,7 +3,7 @@ import { downloadStaticFeed, NO_ETAGS } from './staticFeedRequests';
 
 const ETAGS = { stops: '"v1"', routes: '"v1"', trips: '"v1"' };
 
-function download(response: CollectionResponse, etags = NO_ETAGS) {
+function downloadFeed(response: CollectionResponse, etags = NO_ETAGS) {
   const client: FeedClient = {
     getJson: jest.fn(),
     getCollection: async () => response,
@@ -13,11 +13,11 @@ function download(response: CollectionResponse, etags = NO_ETAGS) {
 }
 
 test('treats status 200 with the stored ETag as unchanged', async () => {
-  expect(await download({ body: '[]', etag: '"v1"' }, ETAGS)).toBeNull();
+  expect(await downloadFeed({ body: '[]', etag: '"v1"' }, ETAGS)).toBeNull();
 });
 
 test('treats a feed without ETags as changed', async () => {
-  expect(await download({ body: '[]', etag: null })).toEqual({
+  expect(await downloadFeed({ body: '[]', etag: null })).toEqual({
     bodies: { stops: '[]', routes: '[]', trips: '[]' },
     etags: { stops: null, routes: null, trips: null },
   });

@@ -26,7 +26,7 @@ export function TimetableDataCard() {
       : formatPastTime(fetchedAt, now, timeZone),
   );
 
-  async function refreshAndReport() {
+  async function refreshAndReportResult() {
     const isUpdated = await refreshTimetable();
     showNotice(
       isUpdated
@@ -61,7 +61,7 @@ export function TimetableDataCard() {
         icon="refresh"
         label="Refresh timetable"
         isBusy={isRefreshing}
-        onPress={refreshAndReport}
+        onPress={refreshAndReportResult}
       />
     </View>
   );

@@ -13,7 +13,7 @@ export function OutOfDateState() {
   const { isRefreshing, refreshTimetable } = useTimetableRefresh();
   const [outcome, setOutcome] = useState<keyof typeof DESCRIPTIONS>('initial');
 
-  async function refreshAndReport() {
+  async function refreshAndReportResult() {
     setOutcome((await refreshTimetable()) ? 'unchanged' : 'failed');
   }
 
@@ -25,7 +25,7 @@ export function OutOfDateState() {
       action={{
         label: 'Refresh timetable',
         isBusy: isRefreshing,
-        onPress: refreshAndReport,
+        onPress: refreshAndReportResult,
       }}
     />
   );

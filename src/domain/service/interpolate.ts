@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { Coordinates } from '../geo/coordinates';
 
-export function interpolate(from: number, to: number, fraction: number) {
+export function interpolateNumber(from: number, to: number, fraction: number) {
   return from + (to - from) * fraction;
 }
 
@@ -11,8 +11,8 @@ export function interpolateCoordinates(
   fraction: number,
 ): Coordinates {
   return {
-    lat: interpolate(from.lat, to.lat, fraction),
-    lon: interpolate(from.lon, to.lon, fraction),
+    lat: interpolateNumber(from.lat, to.lat, fraction),
+    lon: interpolateNumber(from.lon, to.lon, fraction),
   };
 }
 

@@ -7,7 +7,7 @@ import {
   type Coordinates,
 } from '../geo/coordinates';
 import { getItem } from '../getItem';
-import { interpolate, interpolateCoordinates } from './interpolate';
+import { interpolateNumber, interpolateCoordinates } from './interpolate';
 
 const SEGMENTS_PER_CHUNK = 16;
 
@@ -99,7 +99,7 @@ export function getMetersAlong(
   { cumulativeMeters }: Polyline,
   { segmentIndex, fraction }: Projection,
 ): number {
-  return interpolate(
+  return interpolateNumber(
     getItem(cumulativeMeters, segmentIndex),
     getItem(cumulativeMeters, segmentIndex + 1),
     fraction,

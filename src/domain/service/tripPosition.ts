@@ -5,7 +5,7 @@ import { getItem } from '../getItem';
 import type { Instant } from '../time/calendar';
 import {
   getFraction,
-  interpolate,
+  interpolateNumber,
   interpolateCoordinates,
 } from './interpolate';
 import { getMetersAlong, listPasses } from './polyline';
@@ -100,7 +100,7 @@ export function getMetersAtPosition(
   { stopMeters }: TripPath,
   position: TripPosition,
 ): number {
-  return interpolate(
+  return interpolateNumber(
     getItem(stopMeters, Math.floor(position)),
     getItem(stopMeters, Math.ceil(position)),
     position % 1,
