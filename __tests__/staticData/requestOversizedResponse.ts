@@ -1,6 +1,15 @@
 import { createFeedClient } from '../../src/api/createFeedClient';
 
 // The child process of sizeLimits.test.ts.
+const SAMPLE_INTERVAL_MS = 5;
+
+// On Linux, `resourceUsage().maxRSS` starts at the parent process's value.
+let peakBytes = 0;
+function sampleResidentMemory() {
+  peakBytes = Math.max(peakBytes, process.memoryUsage.rss());
+}
+setInterval(sampleResidentMemory, SAMPLE_INTERVAL_MS).unref();
+
 const [baseUrl = '', resource] = process.argv.slice(2);
 const client = createFeedClient(baseUrl, Date.now);
 const request =
@@ -9,6 +18,7 @@ const request =
     : client.getJson('/posts');
 
 request.catch(({ message }) => {
-  const peakMegabytes = process.resourceUsage().maxRSS / 1000;
+  sampleResidentMemory();
+  const peakMegabytes = peakBytes / 1_000_000;
   console.log(JSON.stringify({ message, peakMegabytes }));
 });
