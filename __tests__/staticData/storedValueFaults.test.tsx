@@ -16,6 +16,8 @@ const STORED_KEYS = [
   ['cache', 'posts'],
   ['cache', 'readPostIds'],
   ['cache', 'reminderRecords'],
+  ['cache', 'replica/favorites'],
+  ['cache', 'replica/savedTrips'],
   ['cache', 'stopOrder'],
 ] as const;
 
@@ -40,12 +42,30 @@ describe.each(UNREADABLE_TEXTS)('a value that is %s', (_, text) => {
   );
 });
 
+test('lists the favorites after their stored value is corrupted', async () => {
+  const app = await openStopA();
+  app.phone.storage.stores.userData.set('favorites', '{"version":1,"da');
+
+  await app.restartApp({ path: 'favorites' });
+
+  expect(screen.getByText('1 of 30')).toBeOnTheScreen();
+});
+
+test('keeps a saved trip after its stored value is corrupted', async () => {
+  const app = await openStopA();
+  app.phone.storage.stores.userData.set('savedTrips', '{"version":1,"da');
+
+  await app.restartApp({ path: 'trips/S1/2027-02-01' });
+
+  expect(getButton('Remove my trip')).toBeOnTheScreen();
+});
+
 test('backs up corrupt favorites when a star replaces them', async () => {
   const app = await openStopA();
   app.phone.storage.stores.userData.set('favorites', '{"version":1,"da');
   await app.restartApp({ path: 'stops/A' });
 
-  await app.press(getButton(/to favorites$/i));
+  await app.press(getButton(/from favorites$/i));
 
   expect(readStore(app, 'userData')['favorites.corrupt.0']).toBe(
     '{"version":1,"da',

@@ -14,6 +14,6 @@ export interface KeyValueStores {
   userData: KeyValueStore;
   /** The converted static feed. */
   timetable: KeyValueStore;
-  /** Posts and last known delays. */
+  /** Posts, last known delays and the replicas of `userData`. */
   cache: KeyValueStore;
 }

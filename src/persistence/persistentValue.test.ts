@@ -2,8 +2,11 @@ import { number } from 'yup';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
 import { createPersistentValue } from './persistentValue';
 
-function openValue({ storeName = 'userData', storedText } = {}) {
-  const storage = createFakeStorage();
+function openValue({
+  storage = createFakeStorage(),
+  storeName = 'userData',
+  storedText,
+} = {}) {
   const store = storage.stores[storeName];
   if (storedText) {
     store.set('count', storedText);
@@ -63,4 +66,54 @@ test('keeps a cached value in memory when its write fails', () => {
   storage.failWritesAfter(0);
   value.setValue(5);
   expect(value.getValue()).toBe(5);
+});
+
+describe('the replica of user data', () => {
+  function storeValue(count) {
+    const { storage, value } = openValue();
+    value.setValue(count);
+    return storage;
+  }
+
+  test('replaces a corrupt value', () => {
+    const storage = storeValue(5);
+    const { value } = openValue({ storage, storedText: '{"version":1,"da' });
+    expect(value.getValue()).toBe(5);
+  });
+
+  test('replaces a missing value', () => {
+    const storage = storeValue(5);
+    storage.stores.userData.remove('count');
+    expect(openValue({ storage }).value.getValue()).toBe(5);
+  });
+
+  test('is ignored while the value is readable', () => {
+    const storage = storeValue(5);
+    const { value } = openValue({
+      storage,
+      storedText: '{"version":1,"data":7}',
+    });
+    expect(value.getValue()).toBe(7);
+  });
+
+  test('does not replace a value of a newer version', () => {
+    const storage = storeValue(5);
+    const { value } = openValue({ storage, storedText: '{"version":2}' });
+    expect(value.setValue(7)).toBe('newerVersion');
+  });
+
+  test('is not overwritten when it is the only copy of a newer version', () => {
+    const storage = createFakeStorage();
+    storage.stores.cache.set('replica/count', '{"version":2}');
+    openValue({ storage }).value.setValue(7);
+    expect(storage.stores.cache.getString('replica/count')).toBe(
+      '{"version":2}',
+    );
+  });
+
+  test('does not fail a save when its own write fails', () => {
+    const { storage, value } = openValue();
+    storage.failWritesAfter(1);
+    expect(value.setValue(5)).toBe('saved');
+  });
 });

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import type { KeyValueStore, KeyValueStores } from './keyValueStore';
+import { readReplica, writeReplica } from './userDataReplica';
 import {
   readVersionedValue,
   writeVersionedValue,
@@ -33,9 +34,12 @@ export function createPersistentValue<Value>(
   const store = stores[storeName];
   const isUserData = storeName === 'userData';
   const listeners = new Set<() => void>();
-  const stored = readVersionedValue(store, key, definition);
+  const primary = readVersionedValue(store, key, definition);
+  const isLost = primary.status === 'corrupt' || primary.status === 'missing';
+  const stored =
+    isUserData && isLost ? readReplica(stores, key, definition) : primary;
   let currentValue = stored.status === 'readable' ? stored.value : initialValue;
-  let needsBackup = isUserData && stored.status === 'corrupt';
+  let needsBackup = isUserData && primary.status === 'corrupt';
 
   function writeValue(value: Value): WriteResult {
     if (isUserData && stored.status === 'newerVersion') {
@@ -47,10 +51,13 @@ export function createPersistentValue<Value>(
         needsBackup = false;
       }
       writeVersionedValue(store, key, definition, value);
-      return 'saved';
     } catch {
       return 'writeFailed';
     }
+    if (isUserData) {
+      writeReplica(stores, key, definition, value);
+    }
+    return 'saved';
   }
 
   return {

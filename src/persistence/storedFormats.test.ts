@@ -19,6 +19,14 @@ test('opens favorites of format version 1', () => {
   ).toEqual([{ stopId: 'KIN', name: 'Kinross', addedAt: 1800006600000 }]);
 });
 
+test('opens a replica of favorites of format version 1', () => {
+  const text =
+    '{"version":1,"data":[{"stopId":"KIN","name":"Kinross","addedAt":1800006600000}]}';
+  expect(
+    readStoredText(favoritesDefinition, 'cache', 'replica/favorites', text),
+  ).toEqual([{ stopId: 'KIN', name: 'Kinross', addedAt: 1800006600000 }]);
+});
+
 test('opens posts of format version 1', () => {
   const text =
     '{"version":1,"data":[{"id":"p1","text":"Closed","createdAt":1800006600000,"url":null}]}';
