@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import times from 'lodash/times';
+import { createDemoFeed } from '../dev/fixtures/demo/createDemoFeed';
 import { suspendTimeouts } from '../dev/scripts/screenshots/suspendTimeouts';
 import { seedFavorites } from './support/seedFavorites';
 import { starStops } from './support/starStops';
@@ -7,8 +8,8 @@ import { expect, test } from './support/test';
 
 const STEP_COUNT = 12;
 
-/** Presses the center of `element`, moves by the offset in steps, and releases. */
-async function panElement(
+/** Presses the center of `element` and moves by `offset` in steps. Returns a function that releases. */
+async function startPan(
   page: Page,
   element: Locator,
   offset: { x: number; y: number },
@@ -27,7 +28,12 @@ async function panElement(
     ]);
     await page.waitForTimeout(20);
   }
-  await sendTouch('touchEnd', []);
+  return () => sendTouch('touchEnd', []);
+}
+
+async function panElement(...parameters: Parameters<typeof startPan>) {
+  const releaseTouch = await startPan(...parameters);
+  await releaseTouch();
 }
 
 const getRows = (page: Page) => page.getByRole('button', { name: /, Route / });
@@ -63,6 +69,35 @@ test('keeps a dragged order after a restart', async ({ preview, page }) => {
   await expect(getRows(page)).toHaveText(expectedOrder);
   await preview.restartApp();
   await expect(getRows(page)).toHaveText(expectedOrder);
+});
+
+test('keeps a row visible while it is dragged across several screens', async ({
+  preview,
+  page,
+}) => {
+  // FlatList never unmounts its first 10 rows.
+  const draggedIndex = 10;
+  const stops = createDemoFeed(0).stops.slice(0, 30);
+  const getRow = index => page.getByLabel(new RegExp(`^${stops[index].name},`));
+  await seedFavorites(preview, stops);
+  await preview.open('favorites');
+  const handle = page.getByTestId('drag-handle').nth(draggedIndex);
+  await handle.hover();
+
+  await startPan(page, handle, { x: 0, y: 400 });
+
+  await expect(getRow(29)).toBeInViewport();
+  await expect(getRow(draggedIndex)).toBeInViewport();
+});
+
+test('shows the Remove action only during a swipe', async ({ page }) => {
+  const action = page
+    .getByText('Remove', { exact: true })
+    .first()
+    .locator('..');
+  await expect(action).toHaveCSS('opacity', '0');
+  await startPan(page, getRows(page).first(), { x: -80, y: 0 });
+  await expect(action).toHaveCSS('opacity', '1');
 });
 
 test('opens a stop from its row', async ({ page }) => {

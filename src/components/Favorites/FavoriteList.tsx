@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -6,6 +6,7 @@ import DraggableFlatList, {
 } from 'react-native-draggable-flatlist';
 import { usePlatformAdapters } from '../../contexts/PlatformAdaptersContext';
 import type { FavoriteItem } from '../../domain/favorites/favoriteItems';
+import { MAX_FAVORITE_COUNT } from '../../domain/favorites/favorites';
 import { getItem } from '../../domain/getItem';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
@@ -29,6 +30,9 @@ const DRAG_ACTIVATION_DISTANCE = 20;
 /** On Android a refresh control blocks this list's scrolling, a known bug in the library. */
 const CAN_PULL_TO_REFRESH = Platform.OS === 'ios';
 
+/** In screen heights. A drag needs every row mounted, or auto-scrolling unmounts the dragged row. */
+const WINDOW_SIZES = { idle: 3, dragging: 2 * MAX_FAVORITE_COUNT + 1 };
+
 export function FavoriteList({
   items,
   isEditing,
@@ -39,8 +43,15 @@ export function FavoriteList({
   const styles = useThemedStyles(createStyles);
   const { triggerHaptic } = usePlatformAdapters();
   const { moveStop } = useFavoriteActions();
+  const [isDragging, setIsDragging] = useState(false);
+
+  function handleDragBegin() {
+    setIsDragging(true);
+    triggerHaptic('impact');
+  }
 
   function handleDragEnd({ from, to }: DragEndParams<FavoriteItem>) {
+    setIsDragging(false);
     // After a drop at the same index, the library repeats this event on every tap with an outdated `from`.
     if (from !== to) {
       moveStop(getItem(items, from).stopId, to);
@@ -80,7 +91,7 @@ export function FavoriteList({
       keyExtractor={item => item.stopId}
       renderItem={renderItem}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
-      onDragBegin={() => triggerHaptic('impact')}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
       refreshControl={
         CAN_PULL_TO_REFRESH ? (
@@ -90,7 +101,7 @@ export function FavoriteList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={<TimeZoneNote />}
-      windowSize={3}
+      windowSize={isDragging ? WINDOW_SIZES.dragging : WINDOW_SIZES.idle}
       containerStyle={styles.container}
       contentContainerStyle={styles.content}
     />

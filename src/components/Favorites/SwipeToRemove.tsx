@@ -1,8 +1,12 @@
 import { useRef, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/ThemeContext';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -41,12 +45,18 @@ export function SwipeToRemove({
   );
 }
 
-const renderRemoveAction = () => <RemoveAction />;
+const renderRemoveAction = (progress: SharedValue<number>) => (
+  <RemoveAction progress={progress} />
+);
 
-function RemoveAction() {
+function RemoveAction({ progress }: { progress: SharedValue<number> }) {
   const styles = useThemedStyles(createStyles);
+  // Behind a closed row, the action would tint the card's antialiased corners.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.value > 0 ? 1 : 0,
+  }));
   return (
-    <View aria-hidden style={styles.action}>
+    <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
       <ThemedIcon name="trash-can-outline" color="onDestructive" />
       <ThemedText
         variant="label"
@@ -55,7 +65,7 @@ function RemoveAction() {
       >
         Remove
       </ThemedText>
-    </View>
+    </Animated.View>
   );
 }
 
