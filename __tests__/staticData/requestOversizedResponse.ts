@@ -1,6 +1,8 @@
-import { createFeedClient } from '../../src/api/createFeedClient';
-
 // The child process of sizeLimits.test.ts.
+
+import { createFeedClient } from '../../src/api/createFeedClient';
+import { BYTES_PER_MEGABYTE } from '../../src/domain/feed/model';
+
 const SAMPLE_INTERVAL_MS = 5;
 
 // On Linux, `resourceUsage().maxRSS` starts at the parent process's value.
@@ -19,6 +21,6 @@ const request =
 
 request.catch(({ message }) => {
   sampleResidentMemory();
-  const peakMegabytes = peakBytes / 1_000_000;
+  const peakMegabytes = peakBytes / BYTES_PER_MEGABYTE;
   console.log(JSON.stringify({ message, peakMegabytes }));
 });
